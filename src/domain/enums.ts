@@ -1,0 +1,25 @@
+export const BUILDING_TYPES = ['office', 'warehouse', 'school', 'retail', 'parking', 'other'] as const;
+export const AUDIT_STATUSES = ['draft', 'complete'] as const;
+export const AREA_UNITS = ['ft2', 'm2'] as const;
+export const HEIGHT_UNITS = ['ft', 'm'] as const;
+export const LIGHT_UNITS = ['fc', 'lux'] as const;
+export const SKIP_REASONS = ['no_fixtures', 'no_access'] as const;
+export const TECHNOLOGIES = ['t8', 't5', 't12', 'metal_halide', 'hps', 'cfl', 'incandescent', 'halogen', 'led', 'other'] as const;
+export const CONDITIONS = ['good', 'fair', 'poor', 'failed'] as const;
+export const CONTROL_KINDS = ['existing', 'proposed'] as const;
+export const CONTROL_TYPES = ['occupancy_sensor', 'daylight_sensor', 'timer', 'switch', 'dimmer', 'networked', 'other'] as const;
+export const PHOTO_CATEGORIES = ['fixture', 'nameplate', 'ballast', 'ceiling'] as const;
+export const UPLOAD_STATES = ['local', 'uploading', 'uploaded', 'error'] as const;
+
+export type BuildingType = (typeof BUILDING_TYPES)[number];
+export type AuditStatus = (typeof AUDIT_STATUSES)[number];
+export type AreaUnit = (typeof AREA_UNITS)[number];
+export type HeightUnit = (typeof HEIGHT_UNITS)[number];
+export type LightUnit = (typeof LIGHT_UNITS)[number];
+export type SkipReason = (typeof SKIP_REASONS)[number];
+export type Technology = (typeof TECHNOLOGIES)[number];
+export type Condition = (typeof CONDITIONS)[number];
+export type ControlKind = (typeof CONTROL_KINDS)[number];
+export type ControlType = (typeof CONTROL_TYPES)[number];
+export type PhotoCategory = (typeof PHOTO_CATEGORIES)[number];
+export type UploadState = (typeof UPLOAD_STATES)[number];
