@@ -1,0 +1,5 @@
+import { recordTablesMigration } from './001-record-tables';
+import { syncTablesMigration } from './002-sync-tables';
+
+/** Append only: `PRAGMA user_version` counts the entries that a device has applied. */
+export const MIGRATIONS: string[][] = [recordTablesMigration, syncTablesMigration];

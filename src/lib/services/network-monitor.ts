@@ -1,0 +1,5 @@
+export type NetworkMonitor = {
+  isOnline: () => boolean;
+  /** Calls `listener` when `isOnline()` changes. Returns the unsubscribe function. */
+  subscribe: (listener: () => void) => () => void;
+};
