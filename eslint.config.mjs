@@ -44,6 +44,8 @@ export default antfu(
   {
     react: { reactCompiler: true },
     typescript: true,
+    // Its fixes introduce built-ins that Hermes lacks.
+    e18e: false,
     markdown: false,
     stylistic: { indent: 2, quotes: 'single', semi: true },
     ignores: ['uniwind-types.d.ts'],
@@ -52,11 +54,6 @@ export default antfu(
     rules: {
       // Expo inlines settings only where they are read from the global process.env.
       'node/prefer-global/process': ['error', 'always'],
-      // Hermes lacks toSorted and toReversed.
-      'e18e/prefer-array-to-reversed': 'off',
-      'e18e/prefer-array-to-sorted': 'off',
-      'e18e/prefer-array-to-spliced': 'off',
-      'e18e/prefer-static-regex': 'off',
     },
   },
   {

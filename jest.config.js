@@ -1,6 +1,19 @@
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
+const UNCOMPILED_PACKAGE_PREFIXES = [
+  '@expo',
+  '@gorhom',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'expo',
+  'react-freeze',
+  'react-native',
+  'standard-navigation',
+  'uniwind',
+];
+
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   moduleNameMapper: {
@@ -11,14 +24,23 @@ const sharedOptions = {
 };
 
 function createScreenProject(platform, { watchPlugins, ...preset }) {
-  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  const caller = { name: 'metro', bundler: 'jest', platform };
   return {
     ...preset,
     ...sharedOptions,
     displayName: platform,
     testMatch: ['**/*.test.tsx'],
     moduleNameMapper: { ...sharedOptions.moduleNameMapper, ...preset.moduleNameMapper },
-    transform: { ...preset.transform, '\\.[jt]sx?$': ['babel-jest', { caller }] },
+    resolver: '<rootDir>/dev/jest/resolver.js',
+    setupFiles: [...preset.setupFiles, '<rootDir>/dev/jest/native-module-mocks.ts'],
+    setupFilesAfterEnv: ['<rootDir>/dev/jest/screen-test-setup.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGE_PREFIXES.join('|')})`, ...preset.transformIgnorePatterns.slice(1)],
+    transform: {
+      // As in Metro, React Compiler processes the app's code and not its packages.
+      '/node_modules/.+\\.[jt]sx?$': ['babel-jest', { caller: { ...caller, isNodeModule: true } }],
+      ...preset.transform,
+      '\\.[jt]sx?$': ['babel-jest', { caller: { ...caller, supportsReactCompiler: true } }],
+    },
   };
 }
 
