@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useId, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { cn } from 'tailwind-variants';
+import { useOverlays } from '@/components/ui/overlay-store';
+
+const MIN_BOTTOM_PADDING = 12;
+
+type ScreenFooterProps = { variant?: 'bar' | 'plain'; className?: string; children: ReactNode };
+
+/** Holds a screen's primary actions, and reports its height so that the toast appears above it. */
+export function ScreenFooter({ variant = 'bar', className, children }: ScreenFooterProps) {
+  const footerId = useId();
+  const { setFooterHeight } = useOverlays();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const [height, setHeight] = useState(0);
+
+  useEffect(() => {
+    if (!isFocused) {
+      return;
+    }
+    setFooterHeight(footerId, height);
+    return () => setFooterHeight(footerId, null);
+  }, [footerId, height, isFocused, setFooterHeight]);
+
+  return (
+    <View
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      className={cn('gap-3 px-4 pt-3', variant === 'bar' && 'border-t border-border bg-surface', className)}
+      style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) }}
+    >
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+const MIN_TWO_PANE_WIDTH = 840;
+
+export function useIsTwoPane(): boolean {
+  return useWindowDimensions().width >= MIN_TWO_PANE_WIDTH;
+}
+
+type TwoPaneLayoutProps = {
+  listPane: ReactNode;
+  detailPane: ReactNode;
+  /** The pane that is shown when only one fits. It stays mounted when rotation adds or removes the other. */
+  narrowPane: 'list' | 'detail';
+};
+
+export function TwoPaneLayout({ listPane, detailPane, narrowPane }: TwoPaneLayoutProps) {
+  const isTwoPane = useIsTwoPane();
+  return (
+    <View className="flex-1 flex-row">
+      {(isTwoPane || narrowPane === 'list') && <View className={isTwoPane ? 'w-[42%] max-w-102.5 border-r border-border' : 'flex-1'}>{listPane}</View>}
+      {(isTwoPane || narrowPane === 'detail') && <View className="flex-1">{detailPane}</View>}
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import { debounce, isEqual } from 'es-toolkit';
+
+export const AUTO_SAVE_DELAY_MS = 600;
+
+type Keystroke<Value> = {
+  storedValue: Value;
+  /** Undefined when the typed text is invalid. */
+  typedValue: Value | undefined;
+  onSave: (value: Value) => void;
+};
+
+/**
+ * Decides what an auto-saving field writes. An entry lasts from its first keystroke to `finish`.
+ * Invalid text rolls back what the entry has saved, so typing 9000 hours does not leave 900 behind.
+ */
+export function createAutoSaveEntry<Value>() {
+  let initialValue: Value | undefined;
+  let isActive = false;
+  let isInvalid = false;
+  let hasSavedValue = false;
+
+  const saveAfterDelay = debounce(({ typedValue, onSave }: Keystroke<Value>) => {
+    if (typedValue !== undefined) {
+      hasSavedValue = true;
+      onSave(typedValue);
+    }
+  }, AUTO_SAVE_DELAY_MS);
+
+  return {
+    update(keystroke: Keystroke<Value>): void {
+      if (!isActive) {
+        isActive = true;
+        hasSavedValue = false;
+        initialValue = keystroke.storedValue;
+      }
+      isInvalid = keystroke.typedValue === undefined;
+      saveAfterDelay(keystroke);
+      if (isInvalid && hasSavedValue && initialValue !== undefined) {
+        hasSavedValue = false;
+        keystroke.onSave(initialValue);
+      }
+    },
+    flush(): void {
+      saveAfterDelay.flush();
+    },
+    finish(): void {
+      saveAfterDelay.flush();
+      isActive = false;
+    },
+    isRollback: (value: Value): boolean => isInvalid && isEqual(value, initialValue),
+  };
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import type { HostInstance, LayoutChangeEvent } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+
+const FOCUSED_FIELD_MARGIN = 32;
+
+/** The scrolling part of a sheet. When the keyboard shortens it, the focused field is scrolled back into view. */
+export function SheetBody({ children }: { children: ReactNode }) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const focusedFieldRef = useRef<HostInstance>(null);
+
+  function revealFocusedField({ nativeEvent: { layout: viewport } }: LayoutChangeEvent) {
+    if (contentRef.current === null) {
+      return;
+    }
+    focusedFieldRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      scrollViewRef.current?.scrollTo({ y: Math.min(top, Math.max(0, top + height + FOCUSED_FIELD_MARGIN - viewport.height)) });
+    });
+  }
+
+  return (
+    <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} onLayout={revealFocusedField} className="shrink grow">
+      <View
+        ref={contentRef}
+        collapsable={false}
+        onFocus={(event) => {
+          focusedFieldRef.current = event.target;
+        }}
+        onBlur={() => {
+          focusedFieldRef.current = null;
+        }}
+        className="gap-3 px-4 pt-1 pb-3"
+      >
+        {children}
+      </View>
+    </ScrollView>
+  );
+}

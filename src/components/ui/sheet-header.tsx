@@ -1,0 +1,30 @@
+import type { LayoutChangeEvent } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createRequiredContext } from '@/lib/create-required-context';
+import { Button } from './button';
+import { Text } from './text';
+import { useSheet } from './use-sheet';
+
+type SheetHeaderState = { title: string; isHidden: boolean; onLayout: (event: LayoutChangeEvent) => void };
+
+/** The bottom sheet mounts its handle with no props of ours, so they travel by context. */
+export const [SheetHeaderContext, useSheetHeaderState] = createRequiredContext<SheetHeaderState>('SheetHeaderContext');
+
+/** The sheet's drag handle: the grabber, the title and Cancel. */
+export function SheetHeader() {
+  const { t } = useTranslation();
+  const { closeSheet } = useSheet();
+  const { title, isHidden, onLayout } = useSheetHeaderState();
+  return (
+    <View onLayout={onLayout} className="px-4 pt-2 pb-1">
+      <View className="h-1.25 w-10 self-center rounded-full bg-border" />
+      {!isHidden && (
+        <View className="mt-2 flex-row items-center gap-3">
+          <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4} className="flex-1">{title}</Text>
+          <Button label={t('cancel')} variant="secondary" size="small" onPress={closeSheet} />
+        </View>
+      )}
+    </View>
+  );
+}

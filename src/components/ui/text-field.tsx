@@ -1,0 +1,72 @@
+import type { ReactNode, Ref } from 'react';
+import type { TextInputProps } from 'react-native';
+import { use, useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { tv } from 'tailwind-variants';
+import { MAX_NOTES_LENGTH, MAX_SHORT_TEXT_LENGTH } from '@/domain/limits';
+import { Field } from './field';
+import { SheetSubmitContext } from './sheet-context';
+import { MAX_FONT_SCALE } from './text';
+import { useThemeColor } from './use-theme-color';
+
+const textFieldStyles = tv({
+  slots: {
+    box: 'flex-row items-center rounded-field border-2 border-transparent bg-muted',
+    input: 'min-h-12 min-w-0 flex-1 px-3 py-0 font-normal text-[17px] text-foreground outline-none',
+  },
+  variants: {
+    isFocused: { true: { box: 'border-accent-text bg-surface' } },
+    isInvalid: { true: { box: 'border-danger' } },
+    isMultiline: { true: { input: 'max-h-44 min-h-22 py-3' } },
+    hasTrailing: { true: { input: 'pr-1' } },
+  },
+});
+
+export type TextFieldProps = TextInputProps & {
+  label: string;
+  isLabelHidden?: boolean;
+  error?: string;
+  hint?: string;
+  trailing?: ReactNode;
+  /** Makes the keyboard's return key press the primary button of the enclosing sheet. */
+  shouldSubmitSheet?: boolean;
+  inputClassName?: string;
+  ref?: Ref<TextInput>;
+};
+
+export function TextField({ label, isLabelHidden, error, hint, trailing, shouldSubmitSheet, className, inputClassName, onFocus, onBlur, ...props }: TextFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  const submitSheet = use(SheetSubmitContext);
+  const placeholderColor = useThemeColor('muted-foreground');
+  const cursorColor = useThemeColor('accent-text');
+  const { box, input } = textFieldStyles({ isFocused, isInvalid: error !== undefined, isMultiline: props.multiline, hasTrailing: Boolean(trailing) });
+  return (
+    <Field label={isLabelHidden ? undefined : label} error={error} hint={hint} className={className}>
+      <View className={box()}>
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          maxLength={props.multiline ? MAX_NOTES_LENGTH : MAX_SHORT_TEXT_LENGTH}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholderTextColor={placeholderColor}
+          cursorColor={cursorColor}
+          textAlignVertical={props.multiline ? 'top' : 'center'}
+          disableFullscreenUI
+          returnKeyType={shouldSubmitSheet ? 'done' : undefined}
+          onSubmitEditing={shouldSubmitSheet ? submitSheet : undefined}
+          className={input({ className: inputClassName })}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...props}
+        />
+        {trailing}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+import { cn } from 'tailwind-variants';
+import { Text } from './text';
+
+type TotalsCardProps = {
+  items: { label: string; value: string; isHighlighted?: boolean }[];
+  className?: string;
+};
+
+export function TotalsCard({ items, className }: TotalsCardProps) {
+  return (
+    <View className={cn('flex-row flex-wrap justify-between gap-x-4 gap-y-2 rounded-card bg-inverse px-4.5 py-4', className)}>
+      {items.map(({ label, value, isHighlighted }) => (
+        <View key={label} accessible role="group" aria-label={`${value} ${label}`}>
+          <Text variant="count" className={cn('text-[26px] leading-[32px]', isHighlighted ? 'text-accent' : 'text-on-inverse')}>{value}</Text>
+          <Text tone="inverseMuted" className="text-[12px] leading-[18px]">{label}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
