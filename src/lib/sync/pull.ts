@@ -1,0 +1,95 @@
+import type { CycleContext } from './cycle-context';
+import type { Head, PageStart, RemoteDocument } from './remote-store';
+import type { SyncState } from './sync-state';
+import type { EntityName } from '@/domain/records';
+import { chunk } from 'es-toolkit';
+import { ENTITY_NAMES } from '@/lib/database/entities';
+import { pullPositions, skippedDocuments, syncState } from '@/lib/database/sync-tables';
+import { mergeDocuments } from './merge';
+import { hasFailureReason } from './request-sender';
+import { getSizeAfterSuccess, halveSize, MAX_PAGE_SIZE } from './request-size';
+import { isServerReset, recoverFromServerReset } from './server-reset';
+import { replaceSkippedDocuments } from './skipped-documents';
+import { getSyncState, isCursorAtHead } from './sync-state';
+
+// A tap waits for at most one transaction of this many documents.
+const MERGE_CHUNK_SIZE = 50;
+
+async function readPage(context: CycleContext, entity: EntityName, start: PageStart, pageSize: number): Promise<RemoteDocument[]> {
+  try {
+    return await context.sendRequest(() => context.remoteStore.readPage(entity, start, pageSize));
+  }
+  catch (error) {
+    if (hasFailureReason(error, 'timeout')) {
+      await context.database.runTransaction('sync', transaction => transaction.update(syncState).set({ pageSize: halveSize(pageSize) }));
+    }
+    throw error;
+  }
+}
+
+async function pullCollection(context: CycleContext, entity: EntityName, start: PageStart, pageSize: number): Promise<void> {
+  const { database } = context;
+  const documents = await readPage(context, entity, start, pageSize);
+  for (const chunkDocuments of chunk(documents, MERGE_CHUNK_SIZE)) {
+    await database.runTransaction('sync', transaction => mergeDocuments(transaction, entity, chunkDocuments));
+  }
+
+  const lastDocument = documents[pageSize - 1];
+  if (lastDocument !== undefined) {
+    const position = { revision: lastDocument.revision, documentId: lastDocument.id };
+    const nextPageSize = getSizeAfterSuccess(pageSize, documents.length, MAX_PAGE_SIZE);
+    await database.runTransaction('sync', async (transaction) => {
+      await transaction.insert(pullPositions).values({ entity, ...position }).onConflictDoUpdate({ target: pullPositions.entity, set: position });
+      await transaction.update(syncState).set({ pageSize: nextPageSize });
+    });
+    await pullCollection(context, entity, position, nextPageSize);
+  }
+}
+
+async function pullCollections(context: CycleContext, state: SyncState, head: Head): Promise<void> {
+  const { database } = context;
+  const positions = await database.reader.select().from(pullPositions);
+  // allSettled: no merge may outlive its cycle.
+  const results = await Promise.allSettled(ENTITY_NAMES.map((entity) => {
+    const start = positions.find(position => position.entity === entity) ?? { revision: state.pullCursor, documentId: null };
+    return pullCollection(context, entity, start, state.pageSize ?? MAX_PAGE_SIZE);
+  }));
+  const rejection = results.find(result => result.status === 'rejected');
+  if (rejection !== undefined) {
+    throw rejection.reason;
+  }
+
+  await database.runTransaction('sync', async (transaction) => {
+    await transaction.delete(pullPositions);
+    await transaction.update(syncState).set({ pullCursor: head.revision, epoch: head.epoch });
+  });
+}
+
+/** Returns once the head equals the cursor. Only then do the rows hold one consistent revision of the server. */
+export async function pullRemoteChanges(context: CycleContext): Promise<void> {
+  const { database, remoteStore, sendRequest } = context;
+  while (true) {
+    const head = await sendRequest(() => remoteStore.readHead());
+    const state = await getSyncState(database.reader);
+    if (isCursorAtHead(state, head)) {
+      return;
+    }
+    if (isServerReset(state, head)) {
+      await recoverFromServerReset(context, state, head);
+    }
+    else {
+      context.reportProgress({ phase: 'downloading' });
+      await pullCollections(context, state, head);
+    }
+  }
+}
+
+/** Reads each skipped document again, since an app update or a repair on the server can make it valid. */
+export async function pullSkippedDocuments({ database, remoteStore, sendRequest }: CycleContext): Promise<void> {
+  for (const { entity, documentId } of await database.reader.select().from(skippedDocuments)) {
+    const document = await sendRequest(() => remoteStore.readDocument(entity, documentId));
+    await database.runTransaction('sync', transaction => document === null
+      ? replaceSkippedDocuments(transaction, entity, [documentId], [])
+      : mergeDocuments(transaction, entity, [document]));
+  }
+}
