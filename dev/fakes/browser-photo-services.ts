@@ -8,7 +8,7 @@ import { browserPhotoFiles } from './browser-photo-files';
 import { createFetchUploader } from './fetch-file-transfer';
 
 async function explainCameraSettings(): Promise<void> {
-  globalThis.alert('On a phone, this opens the system settings. In the preview, allow the camera in the browser’s site settings.');
+  console.warn('On a phone, this opens the system settings. In the preview, allow the camera in the browser’s site settings.');
 }
 
 /** The phone's services, except for the file system and the system settings, which a browser lacks. */
