@@ -2,7 +2,6 @@ import type { PhotoStoreMode } from './photo-store-mode';
 import type { PhotoFiles } from '@/lib/photos/photo-services';
 import type { PhotoStore } from '@/lib/photos/photo-store';
 import { PhotoStoreError } from '@/lib/photos/photo-store';
-import { REQUEST_TIMEOUT_MS, runStoreRequest } from '@/lib/photos/store-request';
 
 type Bytes = Uint8Array<ArrayBuffer>;
 
@@ -28,7 +27,10 @@ export function createFakePhotoStore(): FakePhotoStore {
   async function admitRequest(description: string, signal?: AbortSignal): Promise<void> {
     requests.push(description);
     if (mode === 'delay') {
-      await runStoreRequest({ description, timeoutMs: REQUEST_TIMEOUT_MS, signal }, () => new Promise<void>(resolve => delayedRequests.push(resolve)));
+      await new Promise<void>(resolve => delayedRequests.push(resolve));
+    }
+    if (signal?.aborted) {
+      throw new Error(`${description} was aborted`);
     }
     if (mode === 'unreachable' || mode === 'refuse') {
       throw new PhotoStoreError(mode === 'refuse' ? 'refused' : mode, `${description} failed in mode ${mode}`);

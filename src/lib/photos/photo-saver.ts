@@ -6,10 +6,10 @@ import { difference } from 'es-toolkit';
 import { formatTimestamp } from '@/lib/clock';
 import { RecordNotFoundError } from '@/lib/database/record-reads';
 import { createPhoto, listPhotoIds } from '@/lib/database/repositories/photo-repository';
+import { isDiskNearlyFull } from './disk-space';
 import { isCompleteJpeg } from './jpeg';
 import { getPhotoFileName } from './photo-paths';
 import { PhotoSaveError } from './photo-save-error';
-import { isDiskNearlyFull } from './disk-space';
 
 /** Where a new photo is filed. */
 export type PhotoDestination = Pick<Photo, 'spaceId' | 'fixtureLineId' | 'category'>;

@@ -1,4 +1,4 @@
-/** Remote storage of photo files. Each function rejects with a `PhotoStoreError`. */
+/** Remote storage of photo files. A rejection that is not a `PhotoStoreError` means that the store is unreachable. */
 export type PhotoStore = {
   /** Replaces any file at `remotePath`, so a repeated upload leaves one file. */
   upload: (localUri: string, remotePath: string, signal?: AbortSignal) => Promise<{ remotePath: string }>;
@@ -8,8 +8,7 @@ export type PhotoStore = {
   remove: (remotePath: string, signal?: AbortSignal) => Promise<void>;
 };
 
-/** `refused` concerns one request. `unreachable` and `slow` concern the store or the link to it. */
-export type PhotoStoreFailure = 'refused' | 'unreachable' | 'slow';
+export type PhotoStoreFailure = 'refused' | 'server_error' | 'unreachable';
 
 export class PhotoStoreError extends Error {
   constructor(readonly failure: PhotoStoreFailure, message: string) {

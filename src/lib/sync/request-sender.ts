@@ -25,16 +25,17 @@ type RequestSenderOptions = {
   isOwnerSignedIn: () => Promise<boolean>;
   scheduler: Scheduler;
   signal: AbortSignal;
+  timeoutMs?: number;
 };
 
 /** Sends a request only while the device is online and the owner is signed in, and limits its duration. */
-export function createRequestSender({ network, isOwnerSignedIn, scheduler, signal }: RequestSenderOptions): SendRequest {
+export function createRequestSender({ network, isOwnerSignedIn, scheduler, signal, timeoutMs = REQUEST_TIMEOUT_MS }: RequestSenderOptions): SendRequest {
   // The SDK cannot cancel a request, so `work` continues after a timeout or an abort.
   function limitDuration<Result>(work: Promise<Result>): Promise<Result> {
     let cancelTimeout: () => void;
     let rejectAsStopped: () => void;
     return new Promise<Result>((resolve, reject) => {
-      cancelTimeout = scheduler.schedule(() => reject(new RequestError('timeout')), REQUEST_TIMEOUT_MS);
+      cancelTimeout = scheduler.schedule(() => reject(new RequestError('timeout')), timeoutMs);
       rejectAsStopped = () => reject(new RequestError('stopped'));
       signal.addEventListener('abort', rejectAsStopped);
       work.then(resolve, reject);
