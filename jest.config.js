@@ -45,6 +45,7 @@ function createScreenProject(platform, { watchPlugins, ...preset }) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     { ...sharedOptions, displayName: 'unit', testMatch: ['**/*.test.ts', '!**/*.integration.test.ts'] },

@@ -5,5 +5,5 @@ const { default: createAppConfig } = require('../app.config.ts');
 module.exports = context => ({
   ...createAppConfig(context),
   platforms: ['ios', 'android', 'web'],
-  web: { output: 'single', favicon: '../assets/splash-icon.png' },
+  web: { output: 'single', favicon: require.resolve('../assets/splash-icon.png') },
 });

@@ -16,7 +16,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
   isLoaded: () => true,
-  useFonts: () => [true, null],
+  useFonts: jest.fn(() => [true, null]),
 }));
 
 jest.mock('expo-localization', () => {

@@ -9,6 +9,7 @@ import { HttpError, sendJson } from './http-messages';
 import { createModeControl } from './mode-control';
 
 type PhotoStoreServerOptions = {
+  host?: string;
   /** 0 selects a free port. */
   port: number;
   directory: string;
@@ -23,7 +24,6 @@ export type PhotoStoreServer = {
   close: () => Promise<void>;
 };
 
-const HOST = '127.0.0.1';
 const FILE_PATH_PATTERN = /^(?<prefix>\/\w+)\/(?<remotePath>(?<ownerId>[\w-]+)\/[\w-]+\/[\w-]+\/[\w-]+\.jpg)$/;
 
 // The browser preview runs on another origin.
@@ -34,8 +34,8 @@ const RESPONSE_HEADERS = new Map([
   ['Cache-Control', 'no-store'],
 ]);
 
-/** Serves the protocol in docs/photos.md on loopback, from the files in `directory`. */
-export async function startPhotoStoreServer({ port, directory, authEmulatorUrl }: PhotoStoreServerOptions): Promise<PhotoStoreServer> {
+/** Serves the protocol in docs/photos.md from the files in `directory`. */
+export async function startPhotoStoreServer({ host = '127.0.0.1', port, directory, authEmulatorUrl }: PhotoStoreServerOptions): Promise<PhotoStoreServer> {
   const modeControl = createModeControl();
 
   async function handleFileRequest(exchange: Exchange): Promise<void> {
@@ -78,10 +78,10 @@ export async function startPhotoStoreServer({ port, directory, authEmulatorUrl }
       }
     }
   });
-  await once(server.listen(port, HOST), 'listening');
+  await once(server.listen(port, host), 'listening');
 
   return {
-    baseUrl: `http://${HOST}:${(server.address() as AddressInfo).port}`,
+    baseUrl: `http://${host}:${(server.address() as AddressInfo).port}`,
     setMode: modeControl.setMode,
     async close() {
       server.close().closeAllConnections();

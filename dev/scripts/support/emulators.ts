@@ -8,7 +8,7 @@ import { REPOSITORY_ROOT } from './paths';
 
 const READY_MESSAGE = 'All emulators ready';
 
-type EmulatorOptions = {
+export type EmulatorOptions = {
   origin: ServiceOrigin;
   /** Receives the generated firebase.json, the logs and, with `isPersistent`, the exported data. */
   stateDirectory: string;
