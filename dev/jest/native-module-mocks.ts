@@ -1,4 +1,5 @@
-import { Platform, ReactNativeVersion } from 'react-native';
+import { Platform } from 'react-native';
+import { version as reactNativeVersion } from 'react-native/package.json';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('@react-native-community/netinfo', () => jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'));
@@ -32,5 +33,5 @@ jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
 }));
 
 // The preset reports version 1000.0.0, which sends libraries down code paths that no phone takes.
-const { major, minor, patch } = ReactNativeVersion;
+const [major, minor, patch] = reactNativeVersion.split('.').map(Number);
 Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
