@@ -98,6 +98,8 @@ export const recordTablesMigration = [
   // The trailing columns let SQLite sum the totals from the index alone.
   'CREATE INDEX fixtureLinesBySpace ON fixtureLines (spaceId, deleted, quantity, wattsPerFixture)',
   'CREATE INDEX fixtureLinesByAudit ON fixtureLines (auditId, deleted, createdAt, quantity, wattsPerFixture)',
+  // Lets the reuse chips seek from one fixture variant to the next instead of scanning the audit's lines.
+  'CREATE INDEX fixtureLinesByVariant ON fixtureLines (auditId, deleted, technology, style, size, lampsPerFixture, wattsPerFixture, hasBatteryBackup, createdAt)',
   'CREATE INDEX controlsBySpace ON controls (spaceId, deleted)',
   'CREATE INDEX controlsByAudit ON controls (auditId, deleted)',
   'CREATE INDEX photosByFixtureLine ON photos (fixtureLineId, deleted)',
