@@ -60,3 +60,12 @@ export const [SessionContext, useSessionStore] = createRequiredContext<ReturnTyp
 export function useSession(): Session {
   return useStore(useSessionStore());
 }
+
+/** For the screens behind Sign-in. */
+export function useAccount(): Account {
+  const { account } = useSession();
+  if (account === null) {
+    throw new Error('useAccount needs a signed-in account, but session.account is null');
+  }
+  return account;
+}

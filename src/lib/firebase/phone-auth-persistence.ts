@@ -1,5 +1,5 @@
 import type { Persistence, ReactNativeAsyncStorage } from 'firebase/auth';
-import { Storage } from 'expo-sqlite/kv-store';
+import { SQLiteStorage } from 'expo-sqlite/kv-store';
 import { getReactNativePersistence } from 'firebase/auth';
 
 // The React Native build of firebase/auth exports this function, but the published typings omit it.
@@ -8,5 +8,6 @@ declare module 'firebase/auth' {
 }
 
 export function createPhoneAuthPersistence(): Persistence {
-  return getReactNativePersistence(Storage);
+  // Its own database: Auth writes asynchronously, and the app uses the default one synchronously.
+  return getReactNativePersistence(new SQLiteStorage('firebase-auth.db'));
 }

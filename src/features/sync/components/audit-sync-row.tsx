@@ -1,0 +1,38 @@
+import type { PendingAudit } from '@/lib/database/repositories/sync-status-repository';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { cn } from 'tailwind-variants';
+import { Divider } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { SyncBadge } from './sync-badge';
+
+type AuditSyncRowProps = { audit: PendingAudit; isFirst: boolean; isLast: boolean };
+
+export function AuditSyncRow({ audit, isFirst, isLast }: AuditSyncRowProps) {
+  const { t } = useTranslation(['sync', 'common']);
+  const { changeCount, photoCount } = audit;
+
+  function getWaitingText(): string {
+    const changes = t('waiting.changes', { count: changeCount });
+    const photos = t('common:counts.photos', { count: photoCount });
+    if (audit.isDeleted) {
+      return t('waiting.deletion');
+    }
+    if (changeCount > 0 && photoCount > 0) {
+      return t('waiting.both', { changes, photos });
+    }
+    return changeCount + photoCount > 0 ? t('waiting.single', { items: changeCount > 0 ? changes : photos }) : t('waiting.none');
+  }
+
+  return (
+    <View className={cn('bg-surface', isFirst && 'rounded-t-card', isLast && 'rounded-b-card')}>
+      {!isFirst && <Divider />}
+      <ListRow
+        className="py-3.5"
+        title={audit.siteName ?? t('deletedAudit')}
+        subtitle={getWaitingText()}
+        trailing={<SyncBadge pendingCount={changeCount + photoCount} errorCount={audit.errorCount} />}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@/components/ui/badge';
+
+type SyncBadgeProps = { pendingCount: number; errorCount: number };
+
+export function SyncBadge({ pendingCount, errorCount }: SyncBadgeProps) {
+  const { t } = useTranslation('sync');
+  if (errorCount > 0) {
+    return <Badge tone="danger" icon="cloud-alert-outline" label={t('badge.error')} />;
+  }
+  if (pendingCount > 0) {
+    return <Badge tone="info" icon="cloud-upload-outline" label={t('badge.pending', { count: pendingCount })} />;
+  }
+  return <Badge tone="success" icon="cloud-check-outline" label={t('badge.synced')} />;
+}
