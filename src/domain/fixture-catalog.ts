@@ -24,7 +24,7 @@ export const FIXTURE_TYPES: FixtureType[] = TECHNOLOGIES.flatMap(technology =>
         return { key, technology, style: style as FixtureStyle, size, lamps, defaultWatts };
       }))));
 
-const DEFAULT_LAMP_COUNTS = [1, 2, 3, 4];
+export const COMMON_LAMP_COUNTS = [1, 2, 3, 4];
 
 // The lamp that an auditor assumes for a T8 or T5 housing of that length, unless the size names another.
 const STANDARD_LAMP_PATTERNS: Partial<Record<Technology, RegExp>> = {
@@ -53,7 +53,7 @@ export function listSizes(technology: Technology, style: string): string[] {
 /** A custom `size` gets the common lamp counts. */
 export function listLampCounts(technology: Technology, style: string, size: string): number[] {
   const lampCounts = listTypes(technology, style).filter(type => type.size === size).map(type => type.lamps);
-  return lampCounts.length > 0 ? lampCounts : DEFAULT_LAMP_COUNTS;
+  return lampCounts.length > 0 ? lampCounts : COMMON_LAMP_COUNTS;
 }
 
 export function findTypicalWatts({ technology, style, size, lampsPerFixture }: FixtureTypeFields): number | null {

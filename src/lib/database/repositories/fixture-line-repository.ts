@@ -1,4 +1,4 @@
-import type { FixtureLine } from '@/domain/records';
+import type { FixtureLine, Space } from '@/domain/records';
 import type { Reader } from '@/lib/database/database';
 import type { RecordStore } from '@/lib/database/record-store';
 import type { NewRecord, RecordChanges } from '@/lib/database/record-writes';
@@ -9,6 +9,7 @@ import { fixtureLines, floors, photos, spaces } from '@/lib/database/record-tabl
 import { deleteRecord, insertRecord, undoInsert, updateRecord } from '@/lib/database/record-writes';
 
 export type FixtureLineWithPhotoCount = FixtureLine & { photoCount: number };
+export type FixtureLineDetail = { line: FixtureLineWithPhotoCount; space: Space; floorName: string };
 export type NewFixtureLine = Omit<NewRecord<'fixtureLine'>, 'auditId'>;
 export type FixtureLineChanges = RecordChanges<'fixtureLine'>;
 
@@ -26,7 +27,7 @@ export function listFixtureLines(reader: Reader, spaceId: string): Promise<Fixtu
 }
 
 /** Returns null if the line is deleted. */
-export async function findFixtureLineDetail(reader: Reader, id: string) {
+export async function findFixtureLineDetail(reader: Reader, id: string): Promise<FixtureLineDetail | null> {
   const [detail] = await reader
     .select({ line: selectLineWithPhotoCount(reader), space: spaces, floorName: floors.name })
     .from(fixtureLines)
