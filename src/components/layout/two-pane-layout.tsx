@@ -1,11 +1,6 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-
-const MIN_TWO_PANE_WIDTH = 840;
-
-export function useIsTwoPane(): boolean {
-  return useWindowDimensions().width >= MIN_TWO_PANE_WIDTH;
-}
+import { View } from 'react-native';
+import { useIsTwoPane } from './use-is-two-pane';
 
 type TwoPaneLayoutProps = {
   listPane: ReactNode;

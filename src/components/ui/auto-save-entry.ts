@@ -15,7 +15,7 @@ type Keystroke<Value> = {
  */
 export function createAutoSaveEntry<Value>() {
   let initialValue: Value | undefined;
-  let isActive = false;
+  let lastKeystroke: Keystroke<Value> | null = null;
   let isInvalid = false;
   let hasSavedValue = false;
 
@@ -28,11 +28,11 @@ export function createAutoSaveEntry<Value>() {
 
   return {
     update(keystroke: Keystroke<Value>): void {
-      if (!isActive) {
-        isActive = true;
+      if (lastKeystroke === null) {
         hasSavedValue = false;
         initialValue = keystroke.storedValue;
       }
+      lastKeystroke = keystroke;
       isInvalid = keystroke.typedValue === undefined;
       saveAfterDelay(keystroke);
       if (isInvalid && hasSavedValue && initialValue !== undefined) {
@@ -43,9 +43,13 @@ export function createAutoSaveEntry<Value>() {
     flush(): void {
       saveAfterDelay.flush();
     },
-    finish(): void {
+    finish(storedValue: Value): void {
+      // A sync may have replaced a value that was saved during the entry. The typed value wins.
+      if (lastKeystroke !== null && !isEqual(lastKeystroke.typedValue, storedValue)) {
+        saveAfterDelay(lastKeystroke);
+      }
       saveAfterDelay.flush();
-      isActive = false;
+      lastKeystroke = null;
     },
     isRollback: (value: Value): boolean => isInvalid && isEqual(value, initialValue),
   };

@@ -18,6 +18,7 @@ type AutoSaveMeasurementFieldProps<Unit> = {
   convert: (value: number, fromUnit: Unit, toUnit: Unit) => number;
   range: NumberRange;
   onSave: (measurement: Measurement<Unit>) => void;
+  autoFocus?: boolean;
   className?: string;
 };
 
@@ -27,7 +28,7 @@ function roundConvertedValue(value: number): number {
 }
 
 /** The unit toggle converts what is shown and writes nothing. Typing stores the value in the unit shown. */
-export function AutoSaveMeasurementField<Unit extends MeasurementUnit>({ label, measurement, units, convert, range, onSave, className }: AutoSaveMeasurementFieldProps<Unit>) {
+export function AutoSaveMeasurementField<Unit extends MeasurementUnit>({ label, measurement, units, convert, range, onSave, ...props }: AutoSaveMeasurementFieldProps<Unit>) {
   const { t } = useTranslation();
   const [chosenUnit, setChosenUnit] = useState<Unit | null>(null);
   const shownUnit = chosenUnit ?? measurement.unit;
@@ -47,6 +48,7 @@ export function AutoSaveMeasurementField<Unit extends MeasurementUnit>({ label, 
 
   return (
     <NumberField
+      {...props}
       label={label}
       value={field.text}
       onChangeText={(text) => {
@@ -58,7 +60,6 @@ export function AutoSaveMeasurementField<Unit extends MeasurementUnit>({ label, 
       // A converted value may exceed the range, which limits only what is typed.
       range={isConverted ? { ...range, max: Infinity } : range}
       hint={isConverted ? t('enteredAs', { measurement: formatMeasurement(value, unit) }) : undefined}
-      className={className}
       trailing={(
         <SegmentedControl
           variant="inField"

@@ -1,5 +1,5 @@
 import type { ViewProps } from 'react-native';
-import { Children, Fragment, isValidElement } from 'react';
+import { Fragment, isValidElement } from 'react';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
@@ -15,8 +15,8 @@ export function Divider({ className }: { className?: string }) {
 export function RowCard({ className, children, ...props }: ViewProps) {
   return (
     <Card className={cn('overflow-hidden p-0', className)} {...props}>
-      {Children.toArray(children).filter(isValidElement).map((row, index) => (
-        <Fragment key={row.key}>
+      {[children].flat(2).filter(isValidElement).map((row, index) => (
+        <Fragment key={row.key ?? index}>
           {index > 0 && <Divider />}
           {row}
         </Fragment>

@@ -9,12 +9,13 @@ import { NumberField } from './number-field';
 
 export type PresetNumberFieldProps = NumberFieldProps & {
   presets: readonly number[];
+  isRequired?: boolean;
   /** Receives a chip's text in place of `onChangeText`. */
   onSelectPreset?: (text: string) => void;
 };
 
-/** Common values as chips, and a field for any other. Pressing the selected chip clears the value. */
-export function PresetNumberField({ label, presets, onSelectPreset, hint, className, ...fieldProps }: PresetNumberFieldProps) {
+/** Common values as chips, and a field for any other. Pressing the selected chip clears an optional value. */
+export function PresetNumberField({ label, presets, isRequired = false, onSelectPreset, hint, className, ...fieldProps }: PresetNumberFieldProps) {
   const { t } = useTranslation();
   const [isCustomChosen, setIsCustomChosen] = useState(false);
   const { value, onChangeText } = fieldProps;
@@ -23,7 +24,7 @@ export function PresetNumberField({ label, presets, onSelectPreset, hint, classN
 
   function selectPreset(text: string) {
     setIsCustomChosen(false);
-    (onSelectPreset ?? onChangeText)(text === value && !isCustom ? '' : text);
+    (onSelectPreset ?? onChangeText)(text === value && !isCustom && !isRequired ? '' : text);
   }
 
   return (

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { cn } from 'tailwind-variants';
 import { MAX_SHORT_TEXT_LENGTH } from '@/domain/limits';
+import { MAX_FONT_SCALE } from './fonts';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
-import { MAX_FONT_SCALE } from './text';
 import { useThemeColor } from './use-theme-color';
 
 type SearchFieldProps = {

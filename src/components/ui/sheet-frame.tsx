@@ -7,9 +7,8 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsShortWindow } from '@/components/layout/use-is-short-window';
 import { TRANSITION_DURATION_MS } from './motion';
-import { useOverlays } from './overlay-store';
-import { useSheetEntry } from './sheet-context';
-import { SheetHeader, SheetHeaderContext } from './sheet-header';
+import { SheetHeaderContext, useSheetEntry } from './sheet-context';
+import { SheetHeader } from './sheet-header';
 import { useAndroidBack } from './use-android-back';
 
 const ANIMATION_CONFIG = { duration: TRANSITION_DURATION_MS };
@@ -33,14 +32,13 @@ function SheetBackground() {
  * keyboard up to the top of the window, and then its body shrinks. The footer stays above the keyboard either way.
  */
 export function SheetFrame({ title, shouldResistSwipe, onRequestDismissal, children }: SheetFrameProps) {
-  const { removeSheet } = useOverlays();
-  const { id, isClosing } = useSheetEntry();
+  const { isClosing } = useSheetEntry();
   const sheetRef = useRef<BottomSheet>(null);
-  const window = useWindowDimensions();
+  const windowHeight = useWindowDimensions().height;
   const insets = useSafeAreaInsets();
   const isFullScreen = useIsShortWindow();
   const keyboardHeight = useKeyboardState(state => state.isVisible ? state.height : 0);
-  const [frameHeight, setFrameHeight] = useState(window.height);
+  const [frameHeight, setFrameHeight] = useState(windowHeight);
   const [headerHeight, setHeaderHeight] = useState(0);
   const animatedIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.get() + 1) }));
@@ -49,14 +47,10 @@ export function SheetFrame({ title, shouldResistSwipe, onRequestDismissal, child
   useAndroidBack(onRequestDismissal, !isClosing);
 
   useEffect(() => {
-    if (!isClosing) {
-      return;
+    if (isClosing) {
+      sheetRef.current?.forceClose();
     }
-    sheetRef.current?.forceClose();
-    // A timer, because the bottom sheet reports no close when it is closed before its first layout.
-    const timeoutId = setTimeout(removeSheet, TRANSITION_DURATION_MS, id);
-    return () => clearTimeout(timeoutId);
-  }, [id, isClosing, removeSheet]);
+  }, [isClosing]);
 
   function handleSwipeClose() {
     if (shouldResistSwipe) {

@@ -1,15 +1,9 @@
-import type { LayoutChangeEvent } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createRequiredContext } from '@/lib/create-required-context';
 import { Button } from './button';
+import { useSheetHeaderState } from './sheet-context';
 import { Text } from './text';
 import { useSheet } from './use-sheet';
-
-type SheetHeaderState = { title: string; isHidden: boolean; onLayout: (event: LayoutChangeEvent) => void };
-
-/** The bottom sheet mounts its handle with no props of ours, so they travel by context. */
-export const [SheetHeaderContext, useSheetHeaderState] = createRequiredContext<SheetHeaderState>('SheetHeaderContext');
 
 /** The sheet's drag handle: the grabber, the title and Cancel. */
 export function SheetHeader() {

@@ -5,8 +5,8 @@ import { TextInput, View } from 'react-native';
 import { tv } from 'tailwind-variants';
 import { MAX_NOTES_LENGTH, MAX_SHORT_TEXT_LENGTH } from '@/domain/limits';
 import { Field } from './field';
+import { MAX_FONT_SCALE } from './fonts';
 import { SheetSubmitContext } from './sheet-context';
-import { MAX_FONT_SCALE } from './text';
 import { useThemeColor } from './use-theme-color';
 
 const textFieldStyles = tv({

@@ -2,8 +2,7 @@ import type { TextProps as NativeTextProps } from 'react-native';
 import type { VariantProps } from 'tailwind-variants';
 import { Text as NativeText } from 'react-native';
 import { tv } from 'tailwind-variants';
-
-export const MAX_FONT_SCALE = 2;
+import { MAX_FONT_SCALE } from './fonts';
 
 const textStyles = tv({
   base: 'text-foreground',

@@ -5,15 +5,18 @@ import { hideMessage, showMessage } from 'react-native-flash-message';
 import { UNDO_PERIOD_MS } from '@/domain/limits';
 import { ToastCard } from './toast-card';
 
-let nextToastId = 1;
+let currentToastId = 0;
 
 export function hideToast(): void {
   hideMessage();
 }
 
-/** Replaces the current toast. An action runs at most once, and hides the toast. */
-export function showToast({ actions = [], ...toast }: Toast): void {
-  const toastId = nextToastId++;
+/**
+ * Replaces the current toast. An action runs at most once, and hides the toast.
+ * Returns a function that hides this toast, unless another has replaced it.
+ */
+export function showToast({ actions = [], ...toast }: Toast): () => void {
+  const toastId = ++currentToastId;
   const runAction = once((onPress: () => void) => {
     hideToast();
     onPress();
@@ -26,4 +29,10 @@ export function showToast({ actions = [], ...toast }: Toast): void {
     renderCustomContent: () => <ToastCard key={toastId} {...toast} actions={guardedActions} />,
   });
   AccessibilityInfo.announceForAccessibility(toast.message);
+
+  return () => {
+    if (toastId === currentToastId) {
+      hideToast();
+    }
+  };
 }

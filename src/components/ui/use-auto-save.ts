@@ -42,7 +42,7 @@ export function useAutoSave<Value>({ value, formatValue, parseText, onSave }: Au
   }
 
   function finishEntry() {
-    entry.finish();
+    entry.finish(value);
     setDraft((current) => {
       if (current === null) {
         return null;
@@ -64,7 +64,7 @@ export function useAutoSave<Value>({ value, formatValue, parseText, onSave }: Au
     },
     /** Ends the entry and shows the stored value. */
     resetText() {
-      entry.finish();
+      entry.finish(value);
       setDraft(null);
     },
   };
