@@ -1,10 +1,10 @@
 import type { Audit, EntityName, FixtureLine, Floor, Space } from '@/domain/records';
 import type { RecordStore } from '@/lib/database/record-store';
-import type { NewRecord } from '@/lib/database/record-writes';
+import type { InsertOptions, NewRecord } from '@/lib/database/record-writes';
 import { calculateAnnualHours } from '@/domain/totals';
 import { getLiveRecord } from '@/lib/database/record-reads';
 import { writeLocalChange } from '@/lib/database/record-store';
-import { insertRecord } from '@/lib/database/record-writes';
+import { insertRecord, insertRecords } from '@/lib/database/record-writes';
 
 type Overrides<Entity extends EntityName> = Partial<NewRecord<Entity>>;
 
@@ -15,8 +15,8 @@ function getNextSortOrder(): number {
   return lastSortOrder;
 }
 
-function seedRecord<Entity extends EntityName>(store: RecordStore, entity: Entity, record: NewRecord<Entity>) {
-  return writeLocalChange(store, async writer => getLiveRecord(writer.transaction, entity, await insertRecord(writer, entity, record)));
+function seedRecord<Entity extends EntityName>(store: RecordStore, entity: Entity, record: NewRecord<Entity>, options?: InsertOptions) {
+  return writeLocalChange(store, async writer => getLiveRecord(writer.transaction, entity, await insertRecord(writer, entity, record, options)));
 }
 
 export function seedAudit(store: RecordStore, overrides: Overrides<'audit'> = {}) {
@@ -57,7 +57,7 @@ export function seedSpace(store: RecordStore, floor: Floor, overrides: Overrides
   });
 }
 
-export function seedFixtureLine(store: RecordStore, space: Space, overrides: Overrides<'fixtureLine'> = {}) {
+export function seedFixtureLine(store: RecordStore, space: Space, overrides: Overrides<'fixtureLine'> = {}, options?: InsertOptions) {
   return seedRecord(store, 'fixtureLine', {
     auditId: space.auditId,
     spaceId: space.id,
@@ -78,7 +78,14 @@ export function seedFixtureLine(store: RecordStore, space: Space, overrides: Ove
     hasBatteryBackup: false,
     notes: null,
     ...overrides,
-  });
+  }, options);
+}
+
+/** Seeds `lineCount` equal lines and returns their ids. */
+export async function seedFixtureLines(store: RecordStore, space: Space, lineCount: number): Promise<string[]> {
+  const { id, ...line } = await seedFixtureLine(store, space);
+  const copies = Array.from({ length: lineCount - 1 }, () => line);
+  return [id, ...await writeLocalChange(store, writer => insertRecords(writer, 'fixtureLine', copies))];
 }
 
 export function seedControl(store: RecordStore, space: Space, overrides: Overrides<'control'> = {}) {

@@ -7,11 +7,14 @@ import { createFakeNetworkMonitor } from '@dev/fakes/fake-network-monitor';
 import { createFakeRemoteServer } from '@dev/fakes/fake-remote-server';
 import { createFakeRemoteStore } from '@dev/fakes/fake-remote-store';
 import { createFakeScheduler } from '@dev/fakes/fake-scheduler';
+import { and, eq, isNull } from 'drizzle-orm';
 import { findLiveRecord } from '@/lib/database/record-reads';
 import { writeLocalChange } from '@/lib/database/record-store';
+import { photos } from '@/lib/database/record-tables';
 import { deleteRecord, undoInsert, updateRecord } from '@/lib/database/record-writes';
 import { getAuditSyncBadge } from '@/lib/database/repositories/sync-status-repository';
 import { outboxItems } from '@/lib/database/sync-tables';
+import { WRITE_DEBOUNCE_MS } from '@/lib/sync/outbox-trigger';
 import { createSyncEngine } from '@/lib/sync/sync-engine';
 import { seedAuditWithSpace, seedFixtureLine } from './seed-records';
 import { createTestStore } from './test-store';
@@ -30,6 +33,14 @@ export function createRecordActions(store: RecordStore) {
     listOutboxItems: async () => reader.select().from(outboxItems),
     getBadgeState: async (auditId: string) => (await getAuditSyncBadge(reader, auditId)).state,
   };
+}
+
+/** Stands in for the photo transfer, which sets `remotePath` after a file's upload. */
+export function markPhotosUploaded({ database }: RecordStore): Promise<unknown> {
+  return database.runTransaction('sync', transaction => transaction
+    .update(photos)
+    .set({ remotePath: 'uploaded.jpg', uploadState: 'uploaded' })
+    .where(and(isNull(photos.remotePath), eq(photos.deleted, false))));
 }
 
 type TestDeviceOptions = { ownerId?: string; createId?: () => string };
@@ -85,6 +96,17 @@ export async function createSyncedDevices() {
   deviceA.remoteStore.requests.length = 0;
   deviceB.remoteStore.requests.length = 0;
   return { server, deviceA, deviceB, ...records, line, getAccount: () => server.getAccount(TEST_OWNER_ID) };
+}
+
+/** `createSyncedDevices` with both engines started and idle. */
+export async function createStartedDevices() {
+  const devices = await createSyncedDevices();
+  for (const { engine, scheduler, remoteStore } of [devices.deviceA, devices.deviceB]) {
+    engine.start();
+    await scheduler.advanceByMs(WRITE_DEBOUNCE_MS);
+    remoteStore.requests.length = 0;
+  }
+  return devices;
 }
 
 /** Runs one cycle on each device, in order, and throws unless it succeeds. */

@@ -43,7 +43,7 @@ async function assertParentsAreLive({ transaction }: RecordWriter, entity: Entit
   }
 }
 
-type InsertOptions = {
+export type InsertOptions = {
   /** Keeps the records off the server for the Undo period, so that `undoInsert` can remove them without a trace. */
   isUndoable?: boolean;
 };

@@ -48,6 +48,10 @@ async function pullCollection(context: CycleContext, entity: EntityName, start: 
 
 async function pullCollections(context: CycleContext, state: SyncState, head: Head): Promise<void> {
   const { database } = context;
+  if (state.epoch !== head.epoch) {
+    // Stored before the first page, because the pull positions belong to this epoch too.
+    await database.runTransaction('sync', transaction => transaction.update(syncState).set({ epoch: head.epoch }));
+  }
   const positions = await database.reader.select().from(pullPositions);
   // allSettled: no merge may outlive its cycle.
   const results = await Promise.allSettled(ENTITY_NAMES.map((entity) => {
@@ -61,7 +65,7 @@ async function pullCollections(context: CycleContext, state: SyncState, head: He
 
   await database.runTransaction('sync', async (transaction) => {
     await transaction.delete(pullPositions);
-    await transaction.update(syncState).set({ pullCursor: head.revision, epoch: head.epoch });
+    await transaction.update(syncState).set({ pullCursor: head.revision });
   });
 }
 
