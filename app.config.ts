@@ -27,6 +27,9 @@ export default function createAppConfig({ projectRoot }: { projectRoot: string }
       bundleIdentifier: APPLICATION_ID,
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
     },
     android: {
       package: APPLICATION_ID,

@@ -15,13 +15,14 @@ const UNCOMPILED_PACKAGE_PREFIXES = [
 ];
 
 const sharedOptions = {
-  roots: ['<rootDir>/src', '<rootDir>/dev'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/dev/jest/empty-stylesheet.js',
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@dev/(.*)$': '<rootDir>/dev/$1',
   },
 };
+
+const nodeTransform = { '\\.[jt]s$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', isServer: true } }] };
 
 function createScreenProject(platform, { watchPlugins, ...preset }) {
   const caller = { name: 'metro', bundler: 'jest', platform };
@@ -48,9 +49,9 @@ module.exports = {
   maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
-    { ...sharedOptions, displayName: 'unit', testMatch: ['**/*.test.ts', '!**/*.integration.test.ts'] },
+    { ...sharedOptions, displayName: 'unit', transform: nodeTransform, testMatch: ['**/*.test.ts', '!**/*.integration.test.ts'] },
     createScreenProject('ios', iosPreset),
     createScreenProject('android', androidPreset),
-    { ...sharedOptions, displayName: 'integration', testMatch: ['**/*.integration.test.ts'] },
+    { ...sharedOptions, displayName: 'integration', transform: nodeTransform, testMatch: ['**/*.integration.test.ts'] },
   ],
 };

@@ -2,6 +2,8 @@ import path from 'node:path';
 
 export const REPOSITORY_ROOT = path.resolve(__dirname, '../../..');
 
+export const RELEASE_OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'dist');
+
 /** Holds the accounts, records and photos of `npm run dev` between runs. */
 export const DEV_STATE_DIRECTORY = path.join(REPOSITORY_ROOT, '.dev-data');
 

@@ -1,0 +1,1 @@
+module.exports = { '*.{js,mjs,json,ts,tsx}': 'eslint --fix --no-warn-ignored' };
