@@ -3,7 +3,7 @@ import type { PhotoJobContext, PhotoTransferDependencies } from './photo-job-con
 import type { PhotoJob } from './photo-job-queue';
 import type { TableChange } from '@/lib/database/database';
 import { Mutex } from 'async-mutex';
-import { getTableName } from 'drizzle-orm';
+import { eq, getTableName } from 'drizzle-orm';
 import { createStore } from 'zustand/vanilla';
 import { audits, photos } from '@/lib/database/record-tables';
 import { outboxItems } from '@/lib/database/sync-tables';
@@ -11,6 +11,7 @@ import { recoverPhotoRows } from './photo-cleanup';
 import { createPhotoJobQueue } from './photo-job-queue';
 import { countDueUploads } from './photo-queues';
 import { canSendPhotoRequests } from './photo-request';
+import { clearFailures } from './retry-policy';
 import { createTimer } from './scheduler';
 
 export const MAX_PARALLEL_JOBS = 3;
@@ -26,6 +27,8 @@ export type PhotoTransfer = {
   stop: () => Promise<void>;
   /** Transfers without waiting for a backoff, and resolves when no job is left. It needs no `start` and never rejects. */
   run: () => Promise<void>;
+  /** Like `run`, after clearing the error of this photo's upload. */
+  retry: (photoId: string) => Promise<void>;
   /** Downloads this space's photos ahead of the others, also if its audit is complete. */
   requestDownloads: (spaceId: string) => void;
 };
@@ -118,6 +121,10 @@ export function createPhotoTransfer(dependencies: PhotoTransferDependencies): Ph
   return {
     progress,
     run,
+    async retry(photoId) {
+      await database.runTransaction('sync', transaction => clearFailures(transaction, eq(outboxItems.recordId, photoId))).catch(onError);
+      await run();
+    },
     start() {
       if (stopFunctions.length > 0) {
         return;

@@ -2,7 +2,7 @@ import type { PhotoCategory } from '@/domain/enums';
 import type { FixtureLine, Photo } from '@/domain/records';
 import type { Reader } from '@/lib/database/database';
 import type { RecordStore } from '@/lib/database/record-store';
-import { and, eq, isNull, or } from 'drizzle-orm';
+import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import { findLiveRecord, getLiveRecord, matchLiveRows } from '@/lib/database/record-reads';
 import { writeLocalChange } from '@/lib/database/record-store';
 import { fixtureLines, photos } from '@/lib/database/record-tables';
@@ -18,7 +18,7 @@ export type PhotoParent = { spaceName: string; fixtureLine: FixtureLineName | nu
 /** The photos of one line or, when `fixtureLineId` is absent, of a space and all its lines. */
 export type PhotoScope = { spaceId: string; fixtureLineId?: string };
 
-/** Oldest first. */
+/** The space's own photos come first, then each line's, newest line first. Within each group the oldest photo is first. */
 export async function listPhotos(reader: Reader, { spaceId, fixtureLineId }: PhotoScope): Promise<ListedPhoto[]> {
   const isInScope = fixtureLineId === undefined ? eq(photos.spaceId, spaceId) : eq(photos.fixtureLineId, fixtureLineId);
   const rows = await reader
@@ -26,7 +26,7 @@ export async function listPhotos(reader: Reader, { spaceId, fixtureLineId }: Pho
     .from(photos)
     .leftJoin(fixtureLines, eq(fixtureLines.id, photos.fixtureLineId))
     .where(and(matchLiveRows(photos, isInScope), or(isNull(photos.fixtureLineId), eq(fixtureLines.deleted, false))))
-    .orderBy(photos.takenAt, photos.id);
+    .orderBy(sql`${fixtureLines.createdAt} desc nulls first`, photos.fixtureLineId, photos.takenAt, photos.id);
   return rows.map(({ photo, fixtureLine }) => ({ ...photo, fixtureLine }));
 }
 
