@@ -21,7 +21,7 @@ const FRAMES_BETWEEN_CAPTURES = 6;
 
 function selectVariants(isMainScreen: boolean): Variant[] {
   const allVariants = [...THEME_VARIANTS, ...SIZE_VARIANTS];
-  const selectedNames = process.env.SCREENSHOT_VARIANTS?.split(',');
+  const selectedNames: string[] | undefined = process.env.SCREENSHOT_VARIANTS?.split(',');
   if (!selectedNames) {
     return isMainScreen ? allVariants : THEME_VARIANTS;
   }
