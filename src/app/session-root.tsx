@@ -3,6 +3,7 @@ import { useEffect, useLayoutEffect, useState } from 'react';
 import { Uniwind, useUniwind } from 'uniwind';
 import { useStore } from 'zustand';
 import { SignInScreen } from '@/features/auth/sign-in-screen';
+import { PendingPhotoAttacher } from '@/features/photos/components/pending-photo-attacher';
 import { useAppServices } from '@/lib/services/app-services';
 import { createPreferencesStore, PreferencesContext } from '@/stores/preferences-store';
 import { createSessionStore, SessionContext } from '@/stores/session-store';
@@ -32,6 +33,7 @@ export function SessionRoot() {
               <AccountProvider key={ownerId} ownerId={ownerId}>
                 <NavigationRoot>
                   <StackNavigator />
+                  <PendingPhotoAttacher />
                 </NavigationRoot>
               </AccountProvider>
             )}

@@ -1,6 +1,8 @@
 import type { StackParamList } from '@/lib/navigation/routes';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ReauthenticateScreen } from '@/features/auth/reauthenticate-screen';
+import { PhotoCaptureScreen } from '@/features/photos/photo-capture-screen';
+import { PhotoViewerScreen } from '@/features/photos/photo-viewer-screen';
 import { DrawerNavigator } from './drawer-navigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -10,6 +12,8 @@ export function StackNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={DrawerNavigator} />
+      <Stack.Screen name="PhotoCapture" component={PhotoCaptureScreen} options={{ animation: 'fade_from_bottom' }} />
+      <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={{ animation: 'fade', gestureEnabled: false }} />
       <Stack.Screen name="Reauthenticate" component={ReauthenticateScreen} />
     </Stack.Navigator>
   );
