@@ -14,9 +14,11 @@ export function getScheduleLabel(schedule: Schedule): string {
     : t(`schedule.${standardName}`);
 }
 
+const CONTENT_KINDS = ['floors', 'spaces', 'fixtures', 'controls', 'photos'] as const;
+
 /** "24 fixtures, 2 controls and 3 photos", without the counts that are 0. */
-export function formatContents(counts: Partial<Record<'fixtures' | 'controls' | 'photos', number>>): string {
-  const items = (['fixtures', 'controls', 'photos'] as const).flatMap((kind) => {
+export function formatContents(counts: Partial<Record<(typeof CONTENT_KINDS)[number], number>>): string {
+  const items = CONTENT_KINDS.flatMap((kind) => {
     const count = counts[kind] ?? 0;
     return count > 0 ? t(`common:counts.${kind}`, { count }) : [];
   });
