@@ -2,6 +2,7 @@ import type { DrawerParamList } from '@/lib/navigation/routes';
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import { useWindowDimensions } from 'react-native';
 import { useThemeColor } from '@/components/ui/use-theme-color';
+import { AuditListScreen } from '@/features/audits/audit-list-screen';
 import { SettingsScreen } from '@/features/settings/settings-screen';
 import { SyncStatusScreen } from '@/features/sync/sync-status-screen';
 import { DrawerContent } from './drawer-content';
@@ -24,6 +25,7 @@ export function DrawerNavigator() {
         drawerStyle: { width: Math.min(MAX_DRAWER_WIDTH, width - MIN_SCRIM_WIDTH), overflow: 'hidden' },
       }}
     >
+      <Drawer.Screen name="Audits" component={AuditListScreen} />
       <Drawer.Screen name="SyncStatus" component={SyncStatusScreen} />
       <Drawer.Screen name="Settings" component={SettingsScreen} />
     </Drawer.Navigator>
