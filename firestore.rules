@@ -11,8 +11,9 @@ service cloud.firestore {
     return value is int && value >= min && value <= max;
   }
 
+  // size() counts an emoji as two UTF-16 units, and the app's schemas count it as one code point.
   function isText(value, maxLength) {
-    return value is string && value.size() <= maxLength;
+    return value is string && (value.size() <= maxLength || value.replace('(?s).', '.').size() <= maxLength);
   }
 
   function isOptionalNumber(value, min, max) {

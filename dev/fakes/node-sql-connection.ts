@@ -8,7 +8,8 @@ export function openNodeSqlConnection(filePath: string): SqlConnection {
     async executeSql(source, parameters) {
       const statement = sqlite.prepare<SqlValue[], SqlValue[]>(source);
       if (statement.reader) {
-        return statement.raw().all(...parameters);
+        // Copied, because under Jest an array from a native module fails the Firebase SDK's `instanceof Array`.
+        return Array.from(statement.raw().all(...parameters));
       }
       statement.run(...parameters);
       return [];

@@ -1,8 +1,9 @@
 import type { FakeAccount } from '@dev/fakes/fake-remote-server';
 import type { Snapshot, Write, WriteHistory } from './write-history';
+import { pickSyncedFields } from '@dev/testing/synced-records';
 import { groupBy, isEqual } from 'es-toolkit';
 import { ENTITY_NAMES } from '@/lib/database/entities';
-import { getParentIds, hasSameContent, pickSyncedFields } from './write-history';
+import { getParentIds, hasSameContent } from './write-history';
 
 // Each function returns one message for each violation.
 

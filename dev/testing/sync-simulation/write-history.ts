@@ -1,7 +1,8 @@
 import type { EntityName } from '@/domain/records';
 import type { Reader } from '@/lib/database/database';
 import type { SyncedRecord } from '@/lib/sync/remote-store';
-import { isEqual, omit, pick } from 'es-toolkit';
+import { pickSyncedFields } from '@dev/testing/synced-records';
+import { isEqual, omit } from 'es-toolkit';
 import { ENTITIES, ENTITY_NAMES } from '@/lib/database/entities';
 
 export type RecordVersion = { entity: EntityName; record: SyncedRecord };
@@ -9,10 +10,6 @@ export type Snapshot = Map<string, RecordVersion>;
 
 /** A version that an auditor made, with the rows that the device held just before. */
 export type Write = RecordVersion & { deviceIndex: number; seenRows: Snapshot };
-
-export function pickSyncedFields(entity: EntityName, fields: Record<string, unknown>): SyncedRecord {
-  return pick(fields, Object.keys(ENTITIES[entity].schema.shape)) as SyncedRecord;
-}
 
 export async function readSnapshot(reader: Reader): Promise<Snapshot> {
   const snapshot: Snapshot = new Map();

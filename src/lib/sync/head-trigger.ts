@@ -34,7 +34,7 @@ export function startHeadTrigger({ store, remoteStore, network, scheduler, onErr
     if (outcome === 'success') {
       unsubscribeFromHead ??= remoteStore.subscribeToHead(revision => void pullRevision(revision).catch(onError), handleListenerError);
     }
-    else if (outcome === 'signed_out' || outcome === 'unreachable') {
+    else if (outcome === 'signed_out' || outcome === 'unreachable' || outcome === 'timeout') {
       stopListening();
     }
   });

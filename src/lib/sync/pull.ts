@@ -14,6 +14,7 @@ import { getSyncState, isCursorAtHead } from './sync-state';
 
 // A tap waits for at most one transaction of this many documents.
 const MERGE_CHUNK_SIZE = 50;
+const PARALLEL_READ_COUNT = 20;
 
 async function readPage(context: CycleContext, entity: EntityName, start: PageStart, pageSize: number): Promise<RemoteDocument[]> {
   try {
@@ -90,10 +91,13 @@ export async function pullRemoteChanges(context: CycleContext): Promise<void> {
 
 /** Reads each skipped document again, since an app update or a repair on the server can make it valid. */
 export async function pullSkippedDocuments({ database, remoteStore, sendRequest }: CycleContext): Promise<void> {
-  for (const { entity, documentId } of await database.reader.select().from(skippedDocuments)) {
-    const document = await sendRequest(() => remoteStore.readDocument(entity, documentId));
-    await database.runTransaction('sync', transaction => document === null
-      ? replaceSkippedDocuments(transaction, entity, [documentId], [])
-      : mergeDocuments(transaction, entity, [document]));
+  for (const entries of chunk(await database.reader.select().from(skippedDocuments), PARALLEL_READ_COUNT)) {
+    const results = await Promise.all(entries.map(async entry =>
+      ({ ...entry, document: await sendRequest(() => remoteStore.readDocument(entry.entity, entry.documentId)) })));
+    for (const { entity, documentId, document } of results) {
+      await database.runTransaction('sync', transaction => document === null
+        ? replaceSkippedDocuments(transaction, entity, [documentId], [])
+        : mergeDocuments(transaction, entity, [document]));
+    }
   }
 }

@@ -46,11 +46,12 @@ async function recordCycleFailure({ database, clock }: CycleContext, { reason }:
 /** Runs one cycle. A failed request is an outcome. It rejects only for a fault on the device, such as a full disk. */
 export async function runSyncCycle(context: CycleContext, shouldPullSkippedDocuments: boolean): Promise<CycleOutcome> {
   try {
-    if (shouldPullSkippedDocuments) {
-      await pullSkippedDocuments(context);
-    }
     if (await pullAndPush(context) === 'incomplete') {
       return 'server_error';
+    }
+    // After the push, so that many skipped documents never delay a count.
+    if (shouldPullSkippedDocuments) {
+      await pullSkippedDocuments(context);
     }
     const lastSuccessAt = formatTimestamp(context.clock.getTimeMs());
     await context.database.runTransaction('sync', transaction => transaction.update(syncState).set({ lastSuccessAt }));
