@@ -26,6 +26,8 @@ export function createDevice(page: Page, account: TestAccount, previewUrl: strin
     async goOffline() {
       // An installed app keeps its own code and fonts in airplane mode.
       await context.route(`${previewUrl}/**`, serveFromOutsideBrowser);
+      // Chromium treats a page that a route served as public, and a public page needs this permission to reach the emulators.
+      await context.grantPermissions(['local-network-access']);
       await context.setOffline(true);
     },
 
