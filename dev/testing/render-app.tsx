@@ -1,10 +1,19 @@
 import type { FakeRemoteServer } from '@dev/fakes/fake-remote-server';
 import type { TestServices } from './test-services';
 import type { RecordStore } from '@/lib/database/record-store';
+import { timeoutManager } from '@tanstack/react-query';
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { App } from '@/app/app';
 import { getAccountRuntime } from '@/lib/session/account-runtime';
 import { createTestServices, TEST_LOGIN } from './test-services';
+
+// React Query's five-minute garbage collection timers would keep the Jest process alive.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delayMs) => (setTimeout(callback, delayMs) as unknown as NodeJS.Timeout).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delayMs) => (setInterval(callback, delayMs) as unknown as NodeJS.Timeout).unref(),
+  clearInterval: timer => clearInterval(timer),
+});
 
 type RenderAppOptions<Seeded> = {
   /** Writes the records that exist at launch. Its result is returned as `seeded`. */
@@ -18,6 +27,8 @@ type RenderAppOptions<Seeded> = {
 
 /** Mounts the whole app on real SQLite and the real sync engine, with fakes for the device and the servers. */
 export async function renderApp<Seeded = undefined>({ seed, prepare, isSignedIn = true, isOnline = true, server }: RenderAppOptions<Seeded> = {}) {
+  // SQLite reads and the sync workers update the screens on their own schedule, outside any `act` scope.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   const services = createTestServices({ isSignedIn, isOnline, server });
   prepare?.(services);
   const { store } = await getAccountRuntime(services, TEST_LOGIN.uid);
