@@ -18,7 +18,7 @@ async function submitSheet(page: Page, fieldLabel: string, value: string, button
 async function expectCountedAudit(page: Page): Promise<void> {
   await page.getByRole('button', { name: new RegExp(`^${SITE_NAME}`) }).click();
   await expect(page.getByRole('group', { name: '0.38 Connected kW' })).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Lobby.*12 fixtures/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Floor 1 1 space · 12 fixtures' })).toBeVisible();
 }
 
 test('fixtures counted offline survive a restart and reach a second device', async ({ page, device, openSecondDevice }) => {
