@@ -28,23 +28,39 @@ async function readPage(context: CycleContext, entity: EntityName, start: PageSt
   }
 }
 
-async function pullCollection(context: CycleContext, entity: EntityName, start: PageStart, pageSize: number): Promise<void> {
-  const { database } = context;
-  const documents = await readPage(context, entity, start, pageSize);
+/** Like `Promise.all`, but it rejects only after every task has ended, so no merge outlives its cycle. */
+async function waitForAll<Tasks extends Promise<unknown>[]>(tasks: [...Tasks]) {
+  await Promise.allSettled(tasks);
+  return Promise.all(tasks);
+}
+
+async function mergePage({ database }: CycleContext, entity: EntityName, documents: RemoteDocument[]): Promise<void> {
   for (const chunkDocuments of chunk(documents, MERGE_CHUNK_SIZE)) {
     await database.runTransaction('sync', transaction => mergeDocuments(transaction, entity, chunkDocuments));
   }
+}
 
-  const lastDocument = documents[pageSize - 1];
-  if (lastDocument !== undefined) {
-    const position = { revision: lastDocument.revision, documentId: lastDocument.id };
+function savePosition({ database }: CycleContext, position: typeof pullPositions.$inferInsert, pageSize: number): Promise<void> {
+  return database.runTransaction('sync', async (transaction) => {
+    await transaction.insert(pullPositions).values(position).onConflictDoUpdate({ target: pullPositions.entity, set: position });
+    await transaction.update(syncState).set({ pageSize });
+  });
+}
+
+/** Merges each page while the next one downloads. */
+async function pullCollection(context: CycleContext, entity: EntityName, start: PageStart, firstPageSize: number): Promise<void> {
+  let pageSize = firstPageSize;
+  let documents = await readPage(context, entity, start, pageSize);
+  for (let lastDocument = documents[pageSize - 1]; lastDocument !== undefined; lastDocument = documents[pageSize - 1]) {
+    const position = { entity, revision: lastDocument.revision, documentId: lastDocument.id };
     const nextPageSize = getSizeAfterSuccess(pageSize, documents.length, MAX_PAGE_SIZE);
-    await database.runTransaction('sync', async (transaction) => {
-      await transaction.insert(pullPositions).values({ entity, ...position }).onConflictDoUpdate({ target: pullPositions.entity, set: position });
-      await transaction.update(syncState).set({ pageSize: nextPageSize });
-    });
-    await pullCollection(context, entity, position, nextPageSize);
+    [documents] = await waitForAll([
+      readPage(context, entity, position, nextPageSize),
+      mergePage(context, entity, documents).then(() => savePosition(context, position, nextPageSize)),
+    ]);
+    pageSize = nextPageSize;
   }
+  await mergePage(context, entity, documents);
 }
 
 async function pullCollections(context: CycleContext, state: SyncState, head: Head): Promise<void> {
@@ -54,15 +70,10 @@ async function pullCollections(context: CycleContext, state: SyncState, head: He
     await database.runTransaction('sync', transaction => transaction.update(syncState).set({ epoch: head.epoch }));
   }
   const positions = await database.reader.select().from(pullPositions);
-  // allSettled: no merge may outlive its cycle.
-  const results = await Promise.allSettled(ENTITY_NAMES.map((entity) => {
+  await waitForAll(ENTITY_NAMES.map((entity) => {
     const start = positions.find(position => position.entity === entity) ?? { revision: state.pullCursor, documentId: null };
     return pullCollection(context, entity, start, state.pageSize ?? MAX_PAGE_SIZE);
   }));
-  const rejection = results.find(result => result.status === 'rejected');
-  if (rejection !== undefined) {
-    throw rejection.reason;
-  }
 
   await database.runTransaction('sync', async (transaction) => {
     await transaction.delete(pullPositions);
