@@ -180,6 +180,20 @@ describe('a refused record', () => {
     expect(await deviceA.listOutboxItems()).toMatchObject([{ recordId: space.id }]);
   });
 
+  it('holds back its children if it is an edit that beat another device\'s tombstone', async () => {
+    const { server, deviceA, deviceB, space, getAccount } = await createSyncedDevices();
+    await deviceB.deleteRecord('space', space.id);
+    deviceA.clock.advanceByMs(MINUTE_MS);
+    await deviceA.updateRecord('space', space.id, { name: 'Library' });
+    const line = await seedFixtureLine(deviceA.store, space);
+    await syncDevices(deviceB);
+    server.refusedRecordIds.add(space.id);
+
+    await syncDevices(deviceA);
+
+    expect(getAccount().documents.fixtureLine[line.id]).toBeUndefined();
+  });
+
   it('holds back the tombstones of its ancestors', async () => {
     const { server, deviceA, floor, space, line, getAccount } = await createSyncedDevices();
     await deviceA.deleteRecord('floor', floor.id);
