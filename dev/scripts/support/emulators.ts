@@ -8,6 +8,9 @@ import { REPOSITORY_ROOT } from './paths';
 
 const READY_MESSAGE = 'All emulators ready';
 
+// In a short run the optimizing JIT compiler costs the Firestore emulator more CPU time than it saves.
+const JAVA_TOOL_OPTIONS = process.env.JAVA_TOOL_OPTIONS ?? '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+
 export type EmulatorOptions = {
   origin: ServiceOrigin;
   /** Receives the generated firebase.json, the logs and, with `isPersistent`, the exported data. */
@@ -44,7 +47,7 @@ export async function startEmulators({ origin, stateDirectory, isPersistent = fa
     'firebase',
     ['emulators:start', '--only', 'auth,firestore', '--project', DEMO_FIREBASE_OPTIONS.projectId, '--non-interactive', ...persistenceArguments],
     // The CLI finds its hub through a file in TMPDIR, so a shared TMPDIR would mix up two concurrent runs.
-    { cwd: stateDirectory, stdio: ['ignore', 'pipe', 'pipe'], variables: { TMPDIR: stateDirectory } },
+    { cwd: stateDirectory, stdio: ['ignore', 'pipe', 'pipe'], variables: { TMPDIR: stateDirectory, JAVA_TOOL_OPTIONS } },
   );
 
   let lastLine = '';
