@@ -2,10 +2,11 @@ import type { FakeRemoteServer } from '@dev/fakes/fake-remote-server';
 import type { TestServices } from './test-services';
 import type { RecordStore } from '@/lib/database/record-store';
 import { timeoutManager } from '@tanstack/react-query';
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { App } from '@/app/app';
 import { getAccountRuntime } from '@/lib/session/account-runtime';
 import { createTestServices, TEST_LOGIN } from './test-services';
+import { createUserActions } from './user-actions';
 
 // React Query's five-minute garbage collection timers would keep the Jest process alive.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
@@ -36,7 +37,7 @@ export async function renderApp<Seeded = undefined>({ seed, prepare, isSignedIn 
   render(<App services={services} />);
 
   return {
-    user: userEvent.setup(),
+    ...createUserActions(),
     services,
     store,
     seeded,

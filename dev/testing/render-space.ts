@@ -21,30 +21,9 @@ export async function renderSpace<Seeded = undefined>({ space: spaceOverrides, s
     },
   });
 
-  async function pressByRole(role: 'button' | 'radio' | 'tab', name: string | RegExp): Promise<void> {
-    await app.user.press(await screen.findByRole(role, { name }));
-  }
-
   await app.user.press(await screen.findByText(records.audit.siteName));
   await app.user.press(await screen.findByText(records.space.name));
   await screen.findByRole('button', { name: 'Add fixture' });
 
-  return {
-    ...app,
-    ...records,
-    pressByRole,
-    async pressButtons(...names: (string | RegExp)[]): Promise<void> {
-      for (const name of names) {
-        await pressByRole('button', name);
-      }
-    },
-    async pressRadios(...names: string[]): Promise<void> {
-      for (const name of names) {
-        await pressByRole('radio', name);
-      }
-    },
-    async replaceText(label: string, text: string): Promise<void> {
-      await app.user.paste(await screen.findByLabelText(label), text);
-    },
-  };
+  return { ...app, ...records };
 }

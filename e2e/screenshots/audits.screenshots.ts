@@ -1,48 +1,40 @@
-import type { Page } from '@playwright/test';
 import { seedSampleAudits } from '@dev/seeding/sample-audits';
 import { seedAudit, seedFixtureLine, seedFloor, seedSpace } from '@dev/testing/seed-records';
+import { clickButtons } from '../harness/click-controls';
 import { expect, test } from '../harness/screenshot-test';
 
 const LONG_NAME = 'Saint-Bartholomew Regional Medical Center, North Campus Outpatient Pavilion and Parking Structure';
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name }).last().click();
-}
-
-async function openRow(page: Page, name: string): Promise<void> {
-  await page.getByRole('button').filter({ has: page.getByText(name, { exact: true }) }).click();
-}
 
 test('a first audit', async ({ page, device, captureScreen }) => {
   await device.signIn();
   await expect(page.getByText('No audits yet')).toBeVisible();
   await captureScreen('list-empty', { isMainScreen: true });
 
-  await pressButton(page, 'New audit');
-  await pressButton(page, 'Save');
+  await clickButtons(page, 'New audit');
+  await clickButtons(page, 'Save');
   await captureScreen('new-audit-error');
   await page.getByLabel('Site name').fill('Lakeview Offices');
   await captureScreen('new-audit', { isMainScreen: true });
 
-  await pressButton(page, 'Save');
+  await clickButtons(page, 'Save');
   await expect(page.getByText('No floors yet')).toBeVisible();
   await captureScreen('detail-empty');
-  await pressButton(page, 'Mark complete');
+  await clickButtons(page, 'Mark complete');
   await captureScreen('summary-empty');
-  await pressButton(page, 'Back');
+  await clickButtons(page, 'Back');
 
-  await pressButton(page, 'Add floor');
+  await clickButtons(page, 'Add floor');
   await captureScreen('add-floor');
 });
 
 test('the audit list', async ({ page, account, device, captureScreen }) => {
   await account.seed(seedSampleAudits);
   await device.signIn();
-  await pressButton(page, 'Options for Dock 9 Warehouse');
+  await clickButtons(page, 'Options for Dock 9 Warehouse');
   await captureScreen('audit-menu');
-  await pressButton(page, 'Delete audit');
+  await clickButtons(page, 'Delete audit');
   await captureScreen('delete-audit');
-  await pressButton(page, 'Cancel');
+  await clickButtons(page, 'Cancel');
   await captureScreen('list', { isMainScreen: true });
 
   await device.goOffline();
@@ -54,44 +46,46 @@ test('the audit list', async ({ page, account, device, captureScreen }) => {
 test('the tree', async ({ page, account, device, captureScreen }) => {
   await account.seed(seedSampleAudits);
   await device.signIn();
-  await openRow(page, 'Riverside Middle School');
+  await clickButtons(page, /^Riverside Middle School/);
+  await expect(page.getByRole('group', { name: '5 Photos' })).toBeVisible();
   await captureScreen('detail', { isMainScreen: true });
 
   await page.getByRole('searchbox', { name: 'Find a space' }).fill('class 1');
   await captureScreen('detail-search');
-  await pressButton(page, 'Clear search');
+  await clickButtons(page, 'Clear search');
 
-  await pressButton(page, 'Options for Floor 1');
+  await clickButtons(page, 'Options for Floor 1');
   await captureScreen('floor-menu');
-  await pressButton(page, 'Delete floor');
+  await clickButtons(page, 'Delete floor');
   await captureScreen('delete-floor');
-  await pressButton(page, 'Cancel');
+  await clickButtons(page, 'Cancel');
 
-  await pressButton(page, 'Options for Gym');
+  await clickButtons(page, 'Options for Gym');
   await captureScreen('space-menu');
-  await pressButton(page, 'Reorder spaces');
-  await captureScreen('reorder');
-  await pressButton(page, 'Done');
+  await clickButtons(page, 'Reorder spaces');
+  await captureScreen('reorder', { isMainScreen: true });
+  await clickButtons(page, 'Done');
 
-  await openRow(page, 'Classroom 101');
+  await clickButtons(page, /^Classroom 101/);
   await captureScreen('selected-space', { isMainScreen: true });
 });
 
 test('the summary', async ({ page, account, device, captureScreen }) => {
   await account.seed(seedSampleAudits);
   await device.signIn();
-  await openRow(page, 'Riverside Middle School');
-  await pressButton(page, 'Mark complete');
+  await clickButtons(page, /^Riverside Middle School/);
+  await expect(page.getByRole('group', { name: '5 Photos' })).toBeVisible();
+  await clickButtons(page, 'Mark complete');
   await expect(page.getByText('Check before you leave')).toBeVisible();
   await captureScreen('summary', { isMainScreen: true });
 
-  await pressButton(page, /types with no photo/);
+  await clickButtons(page, /types with no photo/);
   await captureScreen('summary-expanded');
   await page.mouse.move(200, 400);
   await page.mouse.wheel(0, 2000);
   await captureScreen('summary-end');
 
-  await pressButton(page, 'Mark complete');
+  await clickButtons(page, 'Mark complete');
   await captureScreen('detail-complete');
 });
 
@@ -105,8 +99,8 @@ test('long names and large counts', async ({ page, account, device, captureScree
   await device.signIn();
   await expect(page.getByText('19,998')).toBeVisible();
   await captureScreen('list-long');
-  await openRow(page, LONG_NAME);
+  await clickButtons(page, /^Saint-Bartholomew/);
   await captureScreen('detail-long');
-  await pressButton(page, 'Mark complete');
+  await clickButtons(page, 'Mark complete');
   await captureScreen('summary-long');
 });

@@ -12,32 +12,32 @@ async function seedCountedAudit(store: RecordStore) {
 
 describe('audit list', () => {
   it('creates an audit from the empty state and opens it', async () => {
-    const { user, store } = await renderApp();
+    const { pressButtons, pressRadios, store } = await renderApp();
     await screen.findByText('No audits yet');
 
-    await user.press(screen.getByRole('button', { name: 'New audit' }));
+    await pressButtons('New audit');
     fireEvent.changeText(await screen.findByLabelText('Site name'), '  Lakeview Offices ');
-    await user.press(screen.getByRole('radio', { name: 'Retail' }));
-    await user.press(screen.getByRole('button', { name: 'Save' }));
+    await pressRadios('Retail');
+    await pressButtons('Save');
 
     expect(await screen.findByText('No floors yet')).toBeOnTheScreen();
     expect(await listAudits(store.database.reader)).toMatchObject([{ siteName: 'Lakeview Offices', client: null, buildingType: 'retail' }]);
   });
 
   it('refuses a blank site name', async () => {
-    const { user } = await renderApp({ seed: seedAudit });
+    const { pressButtons } = await renderApp({ seed: seedAudit });
 
-    await user.press(await screen.findByRole('button', { name: 'New audit' }));
+    await pressButtons('New audit');
     fireEvent.changeText(await screen.findByLabelText('Site name'), '   ');
-    await user.press(screen.getByRole('button', { name: 'Save' }));
+    await pressButtons('Save');
 
     expect(await screen.findByText('Enter the site’s name')).toBeOnTheScreen();
   });
 
   it('creates one audit for a double tap on Save', async () => {
-    const { user, store } = await renderApp();
+    const { pressButtons, store } = await renderApp();
     await screen.findByText('No audits yet');
-    await user.press(screen.getByRole('button', { name: 'New audit' }));
+    await pressButtons('New audit');
     fireEvent.changeText(await screen.findByLabelText('Site name'), 'Lakeview Offices');
     const saveButton = screen.getByRole('button', { name: 'Save' });
 
@@ -81,35 +81,35 @@ describe('audit list', () => {
   });
 
   it('saves an edit without reverting a field that changed while the sheet was open', async () => {
-    const { user, store, seeded: audit } = await renderApp({ seed: seedAudit });
-    await user.press(await screen.findByRole('button', { name: 'Options for Riverside Middle School' }));
-    await user.press(await screen.findByRole('button', { name: 'Edit audit' }));
+    const { pressButtons, store, seeded: audit } = await renderApp({ seed: seedAudit });
+    await pressButtons('Options for Riverside Middle School');
+    await pressButtons('Edit audit');
     fireEvent.changeText(await screen.findByLabelText('Site name'), 'Riverside High');
 
     await act(() => updateAudit(store, { id: audit.id, client: 'District 4' }));
-    await user.press(screen.getByRole('button', { name: 'Save' }));
+    await pressButtons('Save');
 
     expect(await screen.findByRole('button', { name: /^Riverside High/ })).toHaveTextContent(/District 4/);
   });
 
   it('deletes an audit after a confirmation that says what goes with it', async () => {
-    const { user } = await renderApp({ seed: seedCountedAudit });
-    await user.press(await screen.findByRole('button', { name: 'Options for Riverside Middle School' }));
-    await user.press(await screen.findByRole('button', { name: 'Delete audit' }));
+    const { pressButtons } = await renderApp({ seed: seedCountedAudit });
+    await pressButtons('Options for Riverside Middle School');
+    await pressButtons('Delete audit');
     await screen.findByText('This also deletes its 1 floor, 1 space, 1,200 fixtures and 1 photo on all your devices.');
 
-    await user.press(screen.getByRole('button', { name: 'Delete' }));
+    await pressButtons('Delete');
 
     expect(await screen.findByText('No audits yet')).toBeOnTheScreen();
   });
 
   it('keeps the audit when the confirmation is cancelled', async () => {
-    const { user, store } = await renderApp({ seed: seedAudit });
-    await user.press(await screen.findByRole('button', { name: 'Options for Riverside Middle School' }));
-    await user.press(await screen.findByRole('button', { name: 'Delete audit' }));
+    const { pressButtons, store } = await renderApp({ seed: seedAudit });
+    await pressButtons('Options for Riverside Middle School');
+    await pressButtons('Delete audit');
     await screen.findByText('Delete Riverside Middle School?');
 
-    await user.press(screen.getByRole('button', { name: 'Cancel' }));
+    await pressButtons('Cancel');
 
     expect(await listAudits(store.database.reader)).toHaveLength(1);
   });

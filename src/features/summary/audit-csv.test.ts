@@ -4,6 +4,8 @@ import { createTestStore } from '@dev/testing/test-store';
 import Papa from 'papaparse';
 import { createAuditCsvFile } from './audit-csv';
 
+jest.mock('expo-localization', () => ({ getLocales: () => [{ decimalSeparator: '.', digitGroupingSeparator: ',' }] }));
+
 async function readCsvRows(store: RecordStore, auditId: string) {
   const { text } = await createAuditCsvFile(store.database.reader, auditId);
   return Papa.parse<Record<string, string>>(text, { header: true }).data;

@@ -19,23 +19,17 @@ async function openAudit(seedExtra?: SeedExtra, prepare?: (services: TestService
     },
   });
 
-  async function press(...names: (string | RegExp)[]) {
-    for (const name of names) {
-      await app.user.press(await screen.findByRole('button', { name }));
-    }
-  }
-
-  await press(/^Riverside Middle School/);
-  return { ...app, press };
+  await app.pressButtons(/^Riverside Middle School/);
+  return app;
 }
 
 const seedUnscheduledGym: SeedExtra = async (store, floor) => seedFixtureLine(store, await seedSpace(store, floor, { name: 'Gym' }), { wattsPerFixture: 100, quantity: 5 });
 
 describe('audit summary', () => {
   it('says which spaces the energy and the density leave out', async () => {
-    const { press } = await openAudit(seedUnscheduledGym);
+    const { pressButtons } = await openAudit(seedUnscheduledGym);
 
-    await press('Audit options', 'Audit summary');
+    await pressButtons('Audit options', 'Audit summary');
 
     expect(await screen.findByLabelText('2,600 kWh a year')).toBeOnTheScreen();
     expect(screen.getByText('kWh a year leaves out 1 space with no schedule.')).toBeOnTheScreen();
@@ -44,9 +38,9 @@ describe('audit summary', () => {
   });
 
   it('lists the load by type and the controls', async () => {
-    const { press } = await openAudit((store, _floor, space) => seedControl(store, space, { kind: 'proposed', controlType: 'occupancy_sensor' }));
+    const { pressButtons } = await openAudit((store, _floor, space) => seedControl(store, space, { kind: 'proposed', controlType: 'occupancy_sensor' }));
 
-    await press('Audit options', 'Audit summary');
+    await pressButtons('Audit options', 'Audit summary');
 
     expect(await screen.findByText(/^T8 2×4 · 2L ×\s10$/)).toBeOnTheScreen();
     expect(screen.getByText('1.00 kW')).toBeOnTheScreen();
@@ -55,54 +49,54 @@ describe('audit summary', () => {
   });
 
   it('groups entries of one kind until the group is expanded', async () => {
-    const { press } = await openAudit(async (store, floor) => {
+    const { pressButtons } = await openAudit(async (store, floor) => {
       for (const name of ['Gym', 'Library', 'Stage']) {
         await seedSpace(store, floor, { name });
       }
     });
-    await press('Mark complete');
-    await screen.findByText('Gym, Library and 1 more');
+    await pressButtons('Mark complete');
+    await screen.findByText('Gym and 2 more');
     expect(screen.queryByText('Stage')).not.toBeOnTheScreen();
 
-    await press(/3 spaces not counted/, /^Stage/);
+    await pressButtons(/3 spaces not counted/, /^Stage/);
 
     expect(await screen.findByRole('heading', { name: 'Stage' })).toBeOnTheScreen();
   });
 
   it('opens the space details for a missing schedule and drops the entry once it is fixed', async () => {
-    const { press } = await openAudit(seedUnscheduledGym);
+    const { pressButtons } = await openAudit(seedUnscheduledGym);
 
-    await press('Mark complete', /No schedule/);
+    await pressButtons('Mark complete', /No schedule/);
     fireEvent.changeText(await screen.findByLabelText('Hours a day'), '8');
     fireEvent.changeText(screen.getByLabelText('Days a week'), '5');
-    await press('Back');
+    await pressButtons('Back');
 
     expect(await screen.findByText('Nothing looks missing')).toBeOnTheScreen();
   });
 
   it('opens the fixture line for a missing mount height', async () => {
-    const { press } = await openAudit((store, _floor, space) => seedFixtureLine(store, space, { style: 'high_bay' }));
+    const { pressButtons } = await openAudit((store, _floor, space) => seedFixtureLine(store, space, { style: 'high_bay' }));
 
-    await press('Mark complete', /No mount height/);
+    await pressButtons('Mark complete', /No mount height/);
 
     expect(await screen.findByRole('heading', { name: 'T8 high bay' })).toBeOnTheScreen();
   });
 
   it('shares the CSV while offline', async () => {
-    const { press, services } = await openAudit();
+    const { pressButtons, services } = await openAudit();
 
-    await press('Audit options', 'Audit summary', 'Share as CSV');
+    await pressButtons('Audit options', 'Audit summary', 'Share as CSV');
 
     await waitFor(() => expect(services.sharedFiles)
       .toEqual([{ fileName: 'Riverside-Middle-School-audit.csv', mimeType: 'text/csv', text: expect.stringContaining('Classroom 101') }]));
   });
 
   it('says when sharing fails', async () => {
-    const { press } = await openAudit(undefined, (services) => {
+    const { pressButtons } = await openAudit(undefined, (services) => {
       services.shareTextFile = () => Promise.reject(new Error('no space left on device'));
     });
 
-    await press('Audit options', 'Share as CSV');
+    await pressButtons('Audit options', 'Share as CSV');
 
     expect(await screen.findByText(/couldn’t be shared/)).toBeOnTheScreen();
   });
@@ -110,29 +104,29 @@ describe('audit summary', () => {
 
 describe('mark complete', () => {
   it('completes the audit at once when nothing looks missing', async () => {
-    const { press } = await openAudit();
+    const { pressButtons } = await openAudit();
 
-    await press('Mark complete');
+    await pressButtons('Mark complete');
 
     expect(await screen.findByText('Complete')).toBeOnTheScreen();
   });
 
   it('shows the checklist first, which does not block', async () => {
-    const { press } = await openAudit(seedUnscheduledGym);
+    const { pressButtons } = await openAudit(seedUnscheduledGym);
 
-    await press('Mark complete');
+    await pressButtons('Mark complete');
     await screen.findByText('Check before you leave');
-    await press('Mark complete');
+    await pressButtons('Mark complete');
 
     expect(await screen.findByText('Complete')).toBeOnTheScreen();
   });
 
   it('reopens a complete audit', async () => {
-    const { press } = await openAudit();
-    await press('Mark complete');
+    const { pressButtons } = await openAudit();
+    await pressButtons('Mark complete');
     await screen.findByText('Complete');
 
-    await press('Audit options', 'Reopen audit');
+    await pressButtons('Audit options', 'Reopen audit');
 
     expect(await screen.findByText('Draft')).toBeOnTheScreen();
   });

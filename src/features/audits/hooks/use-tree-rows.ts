@@ -6,7 +6,7 @@ import { useSpaceSearchIndex } from './use-tree-queries';
 
 /** The tree's rows, with its expansion and search state. The first floor and the floor of the selected space start expanded. */
 export function useTreeRows(auditId: string, floors: TreeFloor[], selectedFloorId: string | undefined) {
-  const [expandedFloorIds, setExpandedFloorIds] = useState(() => floors.slice(0, 1).map(floor => floor.id));
+  const [expandedFloorIds, setExpandedFloorIds] = useState<string[]>([]);
   const [search, setSearch] = useState({ text: '', collapsedFloorIds: [] as string[] });
   const [revealedFloorId, setRevealedFloorId] = useState<string>();
   const hasSearchText = search.text.trim() !== '';
@@ -26,9 +26,11 @@ export function useTreeRows(auditId: string, floors: TreeFloor[], selectedFloorI
     }
   }
 
-  if (selectedFloorId !== undefined && selectedFloorId !== revealedFloorId) {
-    setRevealedFloorId(selectedFloorId);
-    expandFloor(selectedFloorId);
+  // The first floor can arrive after the tree has mounted, during a pull.
+  const floorIdToReveal = selectedFloorId ?? revealedFloorId ?? floors[0]?.id;
+  if (floorIdToReveal !== undefined && floorIdToReveal !== revealedFloorId) {
+    setRevealedFloorId(floorIdToReveal);
+    expandFloor(floorIdToReveal);
   }
 
   return {

@@ -6,17 +6,13 @@ import { joinDetails } from '@/features/fixtures/fixture-labels';
 import { CHECKLIST_ICONS } from '@/features/summary/checklist-groups';
 import { useStackNavigation } from '@/lib/navigation/routes';
 
-const PREVIEW_ENTRY_COUNT = 2;
-
 export function ChecklistGroupRow({ group: { kind, entries }, isExpanded, onToggle }: { group: ChecklistGroup; isExpanded: boolean; onToggle: () => void }) {
   const { t } = useTranslation('summary');
-  const names = entries.slice(0, PREVIEW_ENTRY_COUNT).map(entry => entry.title).join(', ');
-  const remainingCount = entries.length - PREVIEW_ENTRY_COUNT;
   return (
     <ExpandableRow
       icon={CHECKLIST_ICONS[kind]}
       title={t(`checklist.${kind}.group`, { count: entries.length })}
-      subtitle={remainingCount > 0 ? t('checklist.preview', { names, count: remainingCount }) : names}
+      subtitle={t('checklist.preview', { name: entries[0]?.title, count: entries.length - 1 })}
       isExpanded={isExpanded}
       onToggle={onToggle}
     />
