@@ -3,7 +3,7 @@ import type { Control } from '@/domain/records';
 import { useForm, useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { OptionTiles } from '@/components/ui/option-tiles';
+import { ChipGroup } from '@/components/ui/chip-row';
 import { QuantityField } from '@/components/ui/quantity-field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
@@ -59,13 +59,14 @@ export function ControlFormSheet({ title, submitLabel, defaultValues, onSubmit, 
         value={values.kind}
         onChange={kind => form.setFieldValue('kind', kind)}
       />
-      <OptionTiles
+      <ChipGroup
+        isWrapping
         label={t('type')}
         options={CONTROL_TYPES.map(value => ({ value, label: getControlTypeLabel(value), icon: CONTROL_ICONS[value] }))}
         value={values.controlType}
         onChange={controlType => form.setFieldValue('controlType', controlType)}
       />
-      <TextField label={t('note')} placeholder={t('noteExample')} maxLength={MAX_NOTES_LENGTH} value={values.note} onChangeText={text => form.setFieldValue('note', text)} />
+      <TextField label={t('note')} maxLength={MAX_NOTES_LENGTH} value={values.note} onChangeText={text => form.setFieldValue('note', text)} />
       {children}
     </Sheet>
   );
