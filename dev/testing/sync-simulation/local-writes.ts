@@ -45,7 +45,9 @@ export async function applyWrite(device: TestDevice, rows: Snapshot, { type, ent
       return seedAudit(device.store);
     }
     const parent = selectLiveRecord(rows, PARENT_ENTITIES[entity], targetIndex);
-    return parent && INSERT_CHILD[entity](device.store, parent);
+    // During a pull a line can outlive its space, and a photo needs both.
+    const isSpaceDeleted = typeof parent?.spaceId === 'string' && rows.get(parent.spaceId)?.record.deleted !== false;
+    return parent === undefined || isSpaceDeleted ? undefined : INSERT_CHILD[entity](device.store, parent);
   }
 
   const target = selectLiveRecord(rows, [entity], type === 'undo' ? 0 : targetIndex);

@@ -60,7 +60,7 @@ async function findPendingGroups(reader: Reader): Promise<ItemGroup[]> {
   return PUSH_ORDER.filter(({ op, entity }) => groups.some(group => group.op === op && group.entity === entity));
 }
 
-export type BatchCriteria = { timeMs: number; maxSize: number; excludedIds?: string[]; where?: SQL };
+type BatchCriteria = { timeMs: number; maxSize: number; excludedIds?: string[]; where?: SQL };
 
 /** Selects the next due records in push order, with their synced fields. */
 export async function selectBatchItems(reader: Reader, { timeMs, maxSize, excludedIds = [], where }: BatchCriteria): Promise<BatchItem[]> {

@@ -14,7 +14,7 @@ import { getSyncState, isCursorAtHead } from './sync-state';
 
 export type OutboxBatch = { items: BatchItem[]; request: Batch; sizeLimit: number };
 
-export type BatchResult
+type BatchResult
   = | { status: 'acknowledged'; changedIds: string[] }
     | { status: 'head_moved' }
     | { status: 'refused' };

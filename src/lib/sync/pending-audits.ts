@@ -1,6 +1,6 @@
 import type { SQL } from 'drizzle-orm';
 import type { Reader } from '@/lib/database/database';
-import { not } from 'drizzle-orm';
+import { and, eq, exists, not } from 'drizzle-orm';
 import { isSubset } from 'es-toolkit';
 import { outboxItems } from '@/lib/database/sync-tables';
 import { matchHeldItems } from './retry-policy';
@@ -8,7 +8,10 @@ import { getSyncState } from './sync-state';
 
 /** The sorted ids of the audits that have an outbox item that matches `where`. */
 export async function listPendingAuditIds(reader: Reader, where?: SQL): Promise<string[]> {
-  const rows = await reader.selectDistinct({ auditId: outboxItems.auditId }).from(outboxItems).where(where).orderBy(outboxItems.auditId);
+  // `exists` stops at each audit's first match. A filtered `distinct` would read every item for each batch.
+  const queuedAudits = reader.selectDistinct({ auditId: outboxItems.auditId }).from(outboxItems).as('queuedAudits');
+  const matchingItems = reader.select({ recordId: outboxItems.recordId }).from(outboxItems).where(and(eq(outboxItems.auditId, queuedAudits.auditId), where));
+  const rows = await reader.select().from(queuedAudits).where(exists(matchingItems)).orderBy(queuedAudits.auditId);
   return rows.map(row => row.auditId);
 }
 
