@@ -29,9 +29,11 @@ export function ScreenFooter({ variant = 'bar', className, children }: ScreenFoo
   return (
     <View
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
-      className={cn('gap-3 px-4 pt-3', variant === 'bar' && 'border-t border-border bg-surface', className)}
+      className={cn('gap-3 px-4 pt-3', className)}
       style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) }}
     >
+      {/* Wider than the content, so that the bar reaches the window's edges past side insets and a maximum width. */}
+      {variant === 'bar' && <View pointerEvents="none" className="absolute -inset-x-150 inset-y-0 border-t border-border bg-surface" />}
       {children}
     </View>
   );

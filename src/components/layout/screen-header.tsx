@@ -20,7 +20,7 @@ export function ScreenHeader({ title, subtitle, isLarge = false, onBack, leading
       {onBack !== undefined && <IconButton icon="arrow-left" label={t('back')} onPress={onBack} />}
       {leading}
       <View className="flex-1">
-        <Text variant={isLarge ? 'largeTitle' : 'title'} role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>{title}</Text>
+        <Text variant={isLarge ? 'largeTitle' : 'title'} role="heading" numberOfLines={1} ellipsizeMode="middle" maxFontSizeMultiplier={1.4}>{title}</Text>
         {subtitle !== undefined && <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.4}>{subtitle}</Text>}
       </View>
       {trailing}

@@ -13,8 +13,8 @@ export function TwoPaneLayout({ listPane, detailPane, narrowPane }: TwoPaneLayou
   const isTwoPane = useIsTwoPane();
   return (
     <View className="flex-1 flex-row">
-      {(isTwoPane || narrowPane === 'list') && <View className={isTwoPane ? 'w-[42%] max-w-102.5 border-r border-border' : 'flex-1'}>{listPane}</View>}
-      {(isTwoPane || narrowPane === 'detail') && <View className="flex-1">{detailPane}</View>}
+      {(isTwoPane || narrowPane === 'list') && <View className={isTwoPane ? 'w-[42%] max-w-102.5 overflow-hidden border-r border-border' : 'flex-1'}>{listPane}</View>}
+      {(isTwoPane || narrowPane === 'detail') && <View className={isTwoPane ? 'flex-1 overflow-hidden' : 'flex-1'}>{detailPane}</View>}
     </View>
   );
 }

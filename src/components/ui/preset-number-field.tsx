@@ -30,8 +30,8 @@ export function PresetNumberField({ label, presets, isRequired = false, onSelect
   return (
     <Field label={label} hint={hint} className={className}>
       <ChipRow label={label} isRadioGroup isWrapping>
-        {presetTexts.map(text => <Chip key={text} label={text} isSelected={!isCustom && text === value} onPress={() => selectPreset(text)} />)}
-        <Chip label={t('custom')} isSelected={isCustom} onPress={() => setIsCustomChosen(true)} />
+        {presetTexts.map(text => <Chip key={text} label={text} isSelected={!isCustom && text === value} onPress={() => selectPreset(text)} className="px-1.5" />)}
+        <Chip label={t('custom')} isSelected={isCustom} onPress={() => setIsCustomChosen(true)} className="px-2.5" />
       </ChipRow>
       {isCustom && (
         <NumberField {...fieldProps} label={t('customValue', { label })} isLabelHidden autoFocus={isCustomChosen} onFocus={() => setIsCustomChosen(true)} className="mt-0.5" />

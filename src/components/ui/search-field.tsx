@@ -32,7 +32,7 @@ export function SearchField({ className, ...props }: SearchFieldProps) {
         maxLength={MAX_SHORT_TEXT_LENGTH}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={placeholderColor}
-        className="min-h-13 min-w-0 flex-1 py-0 font-normal text-[16px] text-foreground outline-none"
+        className="min-h-13 min-w-0 flex-1 py-0 font-normal text-[16px] text-foreground outline-0"
         {...props}
       />
       {props.value !== '' && <IconButton icon="close-circle" variant="plain" label={t('clearSearch')} onPress={() => props.onChangeText('')} />}

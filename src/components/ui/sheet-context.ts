@@ -1,4 +1,4 @@
-import type { LayoutChangeEvent } from 'react-native';
+import type { LayoutChangeEvent, ViewStyle } from 'react-native';
 import type { SheetEntry } from './overlay-store';
 import { createContext } from 'react';
 import { createRequiredContext } from '@/lib/create-required-context';
@@ -8,7 +8,7 @@ export const [SheetEntryContext, useSheetEntry] = createRequiredContext<SheetEnt
 /** Presses the primary button of the enclosing sheet. */
 export const SheetSubmitContext = createContext<(() => void) | undefined>(undefined);
 
-type SheetHeaderState = { title: string; isHidden: boolean; onLayout: (event: LayoutChangeEvent) => void };
+type SheetHeaderState = { title: string; sidePadding: ViewStyle; isHidden: boolean; onLayout: (event: LayoutChangeEvent) => void };
 
 /** The bottom sheet mounts its handle with no props of ours, so they travel by context. */
 export const [SheetHeaderContext, useSheetHeaderState] = createRequiredContext<SheetHeaderState>('SheetHeaderContext');

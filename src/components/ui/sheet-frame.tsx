@@ -24,7 +24,7 @@ type SheetFrameProps = {
 };
 
 function SheetBackground() {
-  return <View className="pointer-events-none absolute inset-0 rounded-t-sheet bg-surface" />;
+  return <View pointerEvents="none" className="absolute inset-0 rounded-t-sheet bg-surface" />;
 }
 
 /**
@@ -42,6 +42,7 @@ export function SheetFrame({ title, shouldResistSwipe, onRequestDismissal, child
   const [headerHeight, setHeaderHeight] = useState(0);
   const animatedIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.get() + 1) }));
+  const sidePadding = isFullScreen ? { paddingLeft: insets.left, paddingRight: insets.right } : {};
   const maxContentHeight = frameHeight - insets.top - TOP_MARGIN - headerHeight;
 
   useAndroidBack(onRequestDismissal, !isClosing);
@@ -64,8 +65,8 @@ export function SheetFrame({ title, shouldResistSwipe, onRequestDismissal, child
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
         <Pressable testID="sheet-scrim" accessible={false} tabIndex={-1} onPress={onRequestDismissal} className="flex-1 bg-scrim" />
       </Animated.View>
-      <View pointerEvents="box-none" className={isFullScreen ? 'flex-1' : 'w-full max-w-160 flex-1 self-center'} style={{ marginLeft: insets.left, marginRight: insets.right }}>
-        <SheetHeaderContext value={{ title, isHidden: isFullScreen && keyboardHeight > 0, onLayout: event => setHeaderHeight(event.nativeEvent.layout.height) }}>
+      <View pointerEvents="box-none" className={isFullScreen ? 'flex-1' : 'w-full max-w-160 flex-1 self-center'}>
+        <SheetHeaderContext value={{ title, sidePadding, isHidden: isFullScreen && keyboardHeight > 0, onLayout: event => setHeaderHeight(event.nativeEvent.layout.height) }}>
           <BottomSheet
             ref={sheetRef}
             accessible={false}
@@ -77,11 +78,12 @@ export function SheetFrame({ title, shouldResistSwipe, onRequestDismissal, child
             handleComponent={SheetHeader}
             enableContentPanningGesture={false}
             enableOverDrag={false}
+            overDragResistanceFactor={0}
             enablePanDownToClose
             onClose={isClosing ? undefined : handleSwipeClose}
           >
             <BottomSheetView>
-              <View style={{ minHeight: isFullScreen ? maxContentHeight : 0, maxHeight: maxContentHeight, paddingBottom: Math.max(keyboardHeight, insets.bottom) + BOTTOM_PADDING }}>
+              <View style={{ ...sidePadding, minHeight: isFullScreen ? maxContentHeight : 0, maxHeight: maxContentHeight, paddingBottom: Math.max(keyboardHeight, insets.bottom) + BOTTOM_PADDING }}>
                 {children}
               </View>
             </BottomSheetView>

@@ -9,12 +9,12 @@ import { useSheet } from './use-sheet';
 export function SheetHeader() {
   const { t } = useTranslation();
   const { closeSheet } = useSheet();
-  const { title, isHidden, onLayout } = useSheetHeaderState();
+  const { title, sidePadding, isHidden, onLayout } = useSheetHeaderState();
   return (
-    <View onLayout={onLayout} className="px-4 pt-2 pb-1">
+    <View onLayout={onLayout} style={sidePadding} className="pt-2 pb-1">
       <View className="h-1.25 w-10 self-center rounded-full bg-border" />
       {!isHidden && (
-        <View className="mt-2 flex-row items-center gap-3">
+        <View className="mt-2 flex-row items-center gap-3 px-4">
           <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4} className="flex-1">{title}</Text>
           <Button label={t('cancel')} variant="secondary" size="small" onPress={closeSheet} />
         </View>

@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import type { TextInputProps } from 'react-native';
-import { use, useState } from 'react';
+import { use, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { tv } from 'tailwind-variants';
 import { MAX_NOTES_LENGTH, MAX_SHORT_TEXT_LENGTH } from '@/domain/limits';
@@ -12,13 +12,13 @@ import { useThemeColor } from './use-theme-color';
 const textFieldStyles = tv({
   slots: {
     box: 'flex-row items-center rounded-field border-2 border-transparent bg-muted',
-    input: 'min-h-12 min-w-0 flex-1 px-3 py-0 font-normal text-[17px] text-foreground outline-none',
+    input: 'min-h-12 min-w-0 flex-1 px-3 py-0 font-normal text-[17px] text-foreground outline-0',
   },
   variants: {
     isFocused: { true: { box: 'border-accent-text bg-surface' } },
     isInvalid: { true: { box: 'border-danger' } },
     isMultiline: { true: { input: 'max-h-44 min-h-22 py-3' } },
-    hasTrailing: { true: { input: 'pr-1' } },
+    hasTrailing: { true: { input: 'pr-0' } },
   },
 });
 
@@ -34,16 +34,28 @@ export type TextFieldProps = TextInputProps & {
   ref?: Ref<TextInput>;
 };
 
-export function TextField({ label, isLabelHidden, error, hint, trailing, shouldSubmitSheet, className, inputClassName, onFocus, onBlur, ...props }: TextFieldProps) {
+export function TextField({ label, isLabelHidden, error, hint, trailing, shouldSubmitSheet, className, inputClassName, autoFocus, onFocus, onBlur, ref, ...props }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
   const submitSheet = use(SheetSubmitContext);
   const placeholderColor = useThemeColor('muted-foreground');
   const cursorColor = useThemeColor('accent-text');
   const { box, input } = textFieldStyles({ isFocused, isInvalid: error !== undefined, isMultiline: props.multiline, hasTrailing: Boolean(trailing) });
+
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+  // iOS applies `selectTextOnFocus` on the focus command only, so native `autoFocus` is left to empty fields.
+  useEffect(() => {
+    if (autoFocus) {
+      inputRef.current?.focus();
+    }
+  }, [autoFocus]);
+
   return (
     <Field label={isLabelHidden ? undefined : label} error={error} hint={hint} className={className}>
       <View className={box()}>
         <TextInput
+          ref={inputRef}
+          autoFocus={autoFocus && !props.value}
           aria-label={label}
           accessibilityHint={error ?? hint}
           maxLength={props.multiline ? MAX_NOTES_LENGTH : MAX_SHORT_TEXT_LENGTH}

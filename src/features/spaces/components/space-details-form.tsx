@@ -1,7 +1,7 @@
 import type { DetailField } from './space-details-summary';
 import type { Space } from '@/domain/records';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ScreenScrollView } from '@/components/layout/screen-scroll-view';
 import { AutoSavePresetField, AutoSaveTextField } from '@/components/ui/auto-save-fields';
 import { AutoSaveMeasurementField } from '@/components/ui/auto-save-measurement-field';
@@ -16,11 +16,15 @@ import { useUpdateSpace } from '@/features/spaces/hooks/use-space';
 import { MeasurementSuggestions } from './measurement-suggestions';
 import { ScheduleFields } from './schedule-fields';
 
+/** Six digits fit in the area field while it shares a row with the ceiling height. */
+const MAX_SIDE_BY_SIDE_AREA = 999_999;
+
 type SpaceDetailsFormProps = { space: Space; focusedField?: DetailField; onCollapse: () => void };
 
 export function SpaceDetailsForm({ space, focusedField, onCollapse }: SpaceDetailsFormProps) {
   const { t } = useTranslation(['spaces', 'common']);
   const updateSpace = useUpdateSpace(space.id);
+  const isStacked = useWindowDimensions().fontScale > 1 || (space.areaValue ?? 0) > MAX_SIDE_BY_SIDE_AREA;
   return (
     <ScreenScrollView className="w-full max-w-168 self-center">
       <Card className="gap-3 pt-0.5">
@@ -42,7 +46,7 @@ export function SpaceDetailsForm({ space, focusedField, onCollapse }: SpaceDetai
             range={NUMBER_RANGES.area}
             onSave={({ value, unit }) => updateSpace({ areaValue: value, areaUnit: unit })}
             autoFocus={focusedField === 'area'}
-            className="grow basis-40"
+            className={isStacked ? 'basis-full' : 'grow basis-42'}
           />
           <AutoSaveMeasurementField
             label={t('details.ceilingHeight')}

@@ -26,7 +26,7 @@ export function SpaceDetailsSummary({ space, onExpand }: SpaceDetailsSummaryProp
   ];
 
   return (
-    <Card onLayout={onLayout} className="pt-0.5 pb-2">
+    <Card onLayout={onLayout} className="pt-0.5 pb-1">
       <CollapsibleHeader variant="section" title={t('details.title')} isExpanded={false} onToggle={() => onExpand()} />
       <View className="flex-row flex-wrap">
         {cells.map(({ field, label, value }) => (
@@ -35,7 +35,7 @@ export function SpaceDetailsSummary({ space, onExpand }: SpaceDetailsSummaryProp
             role="button"
             aria-label={t('details.cell', { label, value: value || t('details.unknown') })}
             onPress={() => onExpand(field)}
-            className={columnCount > 1 ? 'min-h-11.5 w-[16.6%] pr-1 active:opacity-60' : 'min-h-11.5 w-[33.3%] pr-1 active:opacity-60'}
+            className={columnCount > 1 ? 'min-h-11.5 w-[16.6%] pr-1 pb-2 active:opacity-60' : 'min-h-11.5 w-[33.3%] pr-1 pb-2 active:opacity-60'}
           >
             <Text variant="caption" className="text-[12px] leading-[16px]">{label}</Text>
             <Text tone={value ? 'default' : 'accent'} className="font-semibold leading-[20px]">{value || t('common:add')}</Text>
