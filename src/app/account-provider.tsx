@@ -6,6 +6,7 @@ import { useErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { showToast } from '@/components/ui/toast';
 import { useSyncTriggers } from '@/features/sync/hooks/use-sync-triggers';
+import { RecordNotFoundError } from '@/lib/database/record-reads';
 import { i18n } from '@/lib/i18n/i18n';
 import { AccountPhotosContext } from '@/lib/photos/account-photos-context';
 import { createQueryClient, subscribeQueriesToDatabase } from '@/lib/query/query-client';
@@ -13,8 +14,8 @@ import { useAppServices } from '@/lib/services/app-services';
 import { AccountRuntimeContext, getAccountRuntime } from '@/lib/session/account-runtime';
 import { RecordStoreContext } from '@/lib/session/record-store-context';
 
-function showWriteError(): void {
-  showToast({ tone: 'danger', message: i18n.t('writeFailed') });
+function showWriteError(error: Error): void {
+  showToast({ tone: 'danger', message: i18n.t(error instanceof RecordNotFoundError ? 'writeTargetDeleted' : 'writeFailed') });
 }
 
 function RuntimeProvider({ runtime, children }: { runtime: AccountRuntime; children: ReactNode }) {

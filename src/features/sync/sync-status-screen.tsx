@@ -6,6 +6,7 @@ import { ScreenHeader } from '@/components/layout/screen-header';
 import { QueryState } from '@/components/ui/query-state';
 import { useAccount } from '@/stores/session-store';
 import { SignOutButton } from './components/sign-out-button';
+import { SyncBanners } from './components/sync-banners';
 import { SyncStatusList } from './components/sync-status-list';
 import { useSyncRows } from './hooks/use-sync-queries';
 
@@ -16,6 +17,7 @@ export function SyncStatusScreen() {
   return (
     <Screen width="form">
       <ScreenHeader title={t('title')} subtitle={email} leading={<DrawerButton />} />
+      <SyncBanners />
       <QueryState query={rowsQuery}>{rows => <SyncStatusList {...rows} />}</QueryState>
       <ScreenFooter variant="plain">
         <SignOutButton />

@@ -1,14 +1,9 @@
 import type { PendingAudit } from '@/lib/database/repositories/sync-status-repository';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { cn } from 'tailwind-variants';
-import { Divider } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { SyncBadge } from './sync-badge';
 
-type AuditSyncRowProps = { audit: PendingAudit; isFirst: boolean; isLast: boolean };
-
-export function AuditSyncRow({ audit, isFirst, isLast }: AuditSyncRowProps) {
+export function AuditSyncRow({ audit }: { audit: PendingAudit }) {
   const { t } = useTranslation(['sync', 'common']);
   const { changeCount, photoCount } = audit;
 
@@ -25,14 +20,11 @@ export function AuditSyncRow({ audit, isFirst, isLast }: AuditSyncRowProps) {
   }
 
   return (
-    <View className={cn('bg-surface', isFirst && 'rounded-t-card', isLast && 'rounded-b-card')}>
-      {!isFirst && <Divider />}
-      <ListRow
-        className="py-3.5"
-        title={audit.siteName ?? t('deletedAudit')}
-        subtitle={getWaitingText()}
-        trailing={<SyncBadge pendingCount={changeCount + photoCount} errorCount={audit.errorCount} />}
-      />
-    </View>
+    <ListRow
+      className="py-3.5"
+      title={audit.siteName ?? t('deletedAudit')}
+      subtitle={getWaitingText()}
+      trailing={<SyncBadge pendingCount={changeCount + photoCount} errorCount={audit.errorCount} />}
+    />
   );
 }

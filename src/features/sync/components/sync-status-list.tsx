@@ -3,11 +3,12 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/banner';
+import { addCardEdges } from '@/components/ui/card-edges';
+import { CardSegment } from '@/components/ui/card-segment';
 import { SectionLabel } from '@/components/ui/section-label';
 import { useSyncOverview } from '@/features/sync/hooks/use-sync-queries';
 import { useAppServices } from '@/lib/services/app-services';
 import { AuditSyncRow } from './audit-sync-row';
-import { SyncBanners } from './sync-banners';
 import { SyncProblemCard } from './sync-problem-card';
 import { SyncStatusCard } from './sync-status-card';
 
@@ -17,8 +18,7 @@ function SyncStatusHeader({ problems, audits }: SyncRows) {
   const { data: overview } = useSyncOverview();
   const hasStrandedPhotos = photos.store === null && audits.some(audit => audit.photoCount > 0);
   return (
-    <View className="gap-3 pb-3">
-      <SyncBanners className="" />
+    <View className="gap-3 px-4 pb-3">
       {overview !== undefined && <SyncStatusCard overview={overview} />}
       {hasStrandedPhotos && <Banner tone="accent" icon="image-off-outline" message={t('noPhotoStore')} />}
       {problems.length > 0 && <SectionLabel label={t('needsAttention')} className="mt-2 px-1" />}
@@ -31,12 +31,11 @@ function SyncStatusHeader({ problems, audits }: SyncRows) {
 export function SyncStatusList({ problems, audits }: SyncRows) {
   return (
     <FlashList
-      data={audits}
+      data={addCardEdges(audits)}
       keyExtractor={audit => audit.auditId}
-      renderItem={({ item, index }) => <AuditSyncRow audit={item} isFirst={index === 0} isLast={index === audits.length - 1} />}
+      renderItem={({ item }) => <CardSegment isFirst={item.isFirst} isLast={item.isLast}><AuditSyncRow audit={item} /></CardSegment>}
       ListHeaderComponent={<SyncStatusHeader problems={problems} audits={audits} />}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 12 }}
     />
   );
 }
