@@ -17,7 +17,7 @@ export function SyncStatusScreen() {
   return (
     <Screen width="form">
       <ScreenHeader title={t('title')} subtitle={email} leading={<DrawerButton />} />
-      <SyncBanners />
+      <SyncBanners className="mx-4 mb-3" />
       <QueryState query={rowsQuery}>{rows => <SyncStatusList {...rows} />}</QueryState>
       <ScreenFooter variant="plain">
         <SignOutButton />

@@ -5,18 +5,18 @@ import { useStackNavigation } from '@/lib/navigation/routes';
 import { useSession } from '@/stores/session-store';
 
 /** One banner at most. Offline comes first, because signing in needs a connection. */
-export function SyncBanners() {
+export function SyncBanners({ className }: { className: string }) {
   const { t } = useTranslation('sync');
   const navigation = useStackNavigation();
   const isOnline = useIsOnline();
   const { isExpired } = useSession();
 
   if (!isOnline) {
-    return <Banner className="mx-4 mb-3" icon="cloud-off-outline" message={t('banners.offline')} />;
+    return <Banner className={className} icon="cloud-off-outline" message={t('banners.offline')} />;
   }
   if (isExpired) {
     const action = { label: t('banners.signIn'), onPress: () => navigation.navigate('Reauthenticate') };
-    return <Banner className="mx-4 mb-3" icon="account-alert-outline" message={t('banners.expired')} action={action} />;
+    return <Banner className={className} icon="account-alert-outline" message={t('banners.expired')} action={action} />;
   }
   return null;
 }
