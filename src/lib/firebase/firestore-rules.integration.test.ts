@@ -146,7 +146,7 @@ describe.each(ENTITY_NAMES)('a document of %s', (entity) => {
 
 it('lists no enum value that the domain schemas lack', () => {
   const enumChecks = [...readFileSync('firestore.rules', 'utf8').matchAll(/data\.(\w+) in \[(.+)\]/g)];
-  const ruleEnums = enumChecks.map(([, field, values]) => [field, values.match(/(?<=')\w+(?=')/g)]);
+  const ruleEnums = enumChecks.map(([, field, values]) => [field, values?.match(/(?<=')\w+(?=')/g)]);
 
   const domainEnums = ENTITY_NAMES.flatMap(getFieldSchemas).flatMap(([field, schema]) => schema.enum ? [[field, schema.enum]] : []);
 

@@ -58,7 +58,8 @@ describe.each(STORE_FACTORIES)('%s', (_, createStoreForNewAccount) => {
   });
 
   it('pages by revision and then by id, also within one revision', async () => {
-    const [firstId, secondId, thirdId, fourthId] = range(4).map(() => randomUUID()).sort();
+    const createId = (digit: number) => `00000000-0000-4000-8000-00000000000${digit}`;
+    const [firstId, secondId, thirdId, fourthId] = [createId(1), createId(2), createId(3), createId(4)];
     const createFloors = (ids: string[]) => ids.map(id => ({ ...records.floor, id }));
     await store.writeBatch(createBatch(1, 'floor', createFloors([fourthId, secondId, thirdId])));
     await store.writeBatch(createBatch(2, 'floor', createFloors([firstId])));

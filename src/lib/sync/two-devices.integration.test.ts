@@ -77,7 +77,7 @@ it('keeps a count made on a floor that the other device deleted', async () => {
 
 it('isolates the record that the rules refuse in a large batch', async () => {
   const { deviceA, deviceB, space } = await createSyncedEmulatorDevices();
-  const [refusedId] = (await seedFixtureLines(deviceA.store, space, 150)).slice(100);
+  const [refusedId = ''] = (await seedFixtureLines(deviceA.store, space, 150)).slice(100);
   await deviceA.store.database.runTransaction('local', transaction =>
     transaction.update(fixtureLines).set({ quantity: 0 }).where(eq(fixtureLines.id, refusedId)));
 
