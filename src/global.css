@@ -9,6 +9,9 @@
   --font-semibold: 'Inter_600SemiBold';
   --font-bold: 'Inter_700Bold';
 
+  /* Every phone but the smallest. */
+  --breakpoint-xs: 360px;
+
   --radius-field: 14px;
   --radius-card: 20px;
   --radius-sheet: 28px;

@@ -13,7 +13,7 @@ const buttonStyles = tv({
   },
   variants: {
     size: {
-      large: { container: 'min-h-14 px-5', text: 'text-[17px] leading-[22px]' },
+      large: { container: 'min-h-14 px-5', text: 'text-[15px] leading-[22px] xs:text-[17px]' },
       small: { container: 'min-h-11 min-w-11 px-4', text: 'text-[15px] leading-[20px]' },
     },
     variant: {

@@ -61,7 +61,7 @@ export function SheetFrame({ title, shouldResistSwipe, onRequestDismissal, child
   }
 
   return (
-    <View role="dialog" aria-modal aria-label={title} aria-hidden={isClosing} onAccessibilityEscape={onRequestDismissal} onLayout={event => setFrameHeight(event.nativeEvent.layout.height)} className="absolute inset-0 overflow-hidden">
+    <View role="dialog" aria-modal={!isClosing} aria-label={title} aria-hidden={isClosing} onAccessibilityEscape={onRequestDismissal} onLayout={event => setFrameHeight(event.nativeEvent.layout.height)} className="absolute inset-0 overflow-hidden">
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
         <Pressable testID="sheet-scrim" accessible={false} tabIndex={-1} onPress={onRequestDismissal} className="flex-1 bg-scrim" />
       </Animated.View>

@@ -7,6 +7,8 @@ import { CollapsibleHeader } from '@/components/ui/collapsible';
 import { Text } from '@/components/ui/text';
 import { formatMeasurement, formatNumber } from '@/lib/i18n/format-number';
 
+const MIN_CELL_WIDTH = 80;
+
 export type DetailField = 'area' | 'ceiling' | 'colorTemp' | 'voltage' | 'schedule' | 'lightLevel';
 
 type SpaceDetailsSummaryProps = { space: Space; onExpand: (focusedField?: DetailField) => void };
@@ -14,7 +16,7 @@ type SpaceDetailsSummaryProps = { space: Space; onExpand: (focusedField?: Detail
 /** The collapsed details. Pressing a value opens the form at its field. */
 export function SpaceDetailsSummary({ space, onExpand }: SpaceDetailsSummaryProps) {
   const { t } = useTranslation(['spaces', 'common']);
-  const { columnCount, onLayout } = useColumnCount();
+  const { columnCount, onLayout } = useColumnCount(MIN_CELL_WIDTH);
   const { areaValue, ceilingHeight, colorTempK, voltage, annualHours, lightLevel } = space;
   const cells: { field: DetailField; label: string; value: string | false }[] = [
     { field: 'area', label: t('details.area'), value: areaValue !== null && formatMeasurement(areaValue, space.areaUnit) },
@@ -35,7 +37,7 @@ export function SpaceDetailsSummary({ space, onExpand }: SpaceDetailsSummaryProp
             role="button"
             aria-label={t('details.cell', { label, value: value || t('details.unknown') })}
             onPress={() => onExpand(field)}
-            className={columnCount > 1 ? 'min-h-11.5 w-[16.6%] pr-1 pb-2 active:opacity-60' : 'min-h-11.5 w-[33.3%] pr-1 pb-2 active:opacity-60'}
+            className={columnCount >= cells.length ? 'min-h-11.5 w-[16.6%] pr-1 pb-2 active:opacity-60' : 'min-h-11.5 w-[33.3%] pr-1 pb-2 active:opacity-60'}
           >
             <Text variant="caption" className="text-[12px] leading-[16px]">{label}</Text>
             <Text tone={value ? 'default' : 'accent'} className="font-semibold leading-[20px]">{value || t('common:add')}</Text>
