@@ -11,7 +11,7 @@ import { seedAudit, seedAuditWithSpace, seedFixtureLine, seedPhoto } from '@dev/
 import { expectNoAccessibilityViolations } from './harness/accessibility';
 import { clickButtons, clickRadios } from './harness/click-controls';
 import { openSpace } from './harness/open-space';
-import { chooseFromLibrary, setCameraAccess } from './harness/photos';
+import { chooseFromLibrary, setCameraAccess, takePhoto } from './harness/photos';
 import { expect, test } from './harness/test';
 import { createTestImage, inspectTestImage } from './harness/test-images';
 
@@ -45,7 +45,8 @@ async function captureAuditOffline(account: Account, device: Device): Promise<vo
   await page.getByRole('dialog').getByLabel('Name', { exact: true }).fill('Classroom 101');
   await clickButtons(page, 'Add space', 'Add fixture');
   await clickRadios(page, 'T8', 'Troffer', '2×4 32 W', '2 lamps');
-  await clickButtons(page, '+10', 'Add', LINE_CAMERA, 'Take photo');
+  await clickButtons(page, '+10', 'Add', LINE_CAMERA);
+  await takePhoto(page);
   await expect(page.getByRole('button', { name: 'View 1 photo' })).toBeVisible();
   await clickRadios(page, 'Ballast label');
   await chooseFromLibrary(page, getSamplePhotoPath('ballast'));
@@ -74,7 +75,7 @@ async function getCenter(locator: Locator): Promise<{ x: number; y: number }> {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** Moves one finger for each pair of horizontal offsets from the centre of `locator`. */
+/** Moves one finger for each pair of horizontal offsets from the center of `locator`. */
 async function moveFingers(locator: Locator, offsets: [start: number, end: number][]): Promise<void> {
   const stepCount = 10;
   const { x, y } = await getCenter(locator);
@@ -213,13 +214,13 @@ test.describe('the viewer', () => {
   });
 
   test('shows the next photo after a swipe', async ({ page }) => {
-    await moveFingers(page.getByRole('img', { name: 'Fixture photo' }).first(), [[150, -150]]);
+    await moveFingers(page.getByRole('img', { name: 'Fixture photo' }), [[150, -150]]);
 
     await expect(page.getByRole('heading', { name: 'Photo 2 of 2' })).toBeVisible();
   });
 
   test('enlarges the photo on a pinch', async ({ page }) => {
-    const image = page.getByRole('img', { name: 'Fixture photo' }).first();
+    const image = page.getByRole('img', { name: 'Fixture photo' });
 
     await moveFingers(image, [[-30, -150], [30, 150]]);
 

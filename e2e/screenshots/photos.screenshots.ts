@@ -4,7 +4,7 @@ import { getSamplePhotoPath } from '@dev/seeding/sample-photos';
 import { seedAuditWithSpace, seedFixtureLine, seedPhoto } from '@dev/testing/seed-records';
 import { clickButtons, clickRadios } from '../harness/click-controls';
 import { openSpace } from '../harness/open-space';
-import { chooseFromLibrary, setCameraAccess } from '../harness/photos';
+import { chooseFromLibrary, setCameraAccess, takePhoto } from '../harness/photos';
 import { expect, test } from '../harness/screenshot-test';
 
 async function seedSpaceWithPhotos(store: RecordStore): Promise<void> {
@@ -35,7 +35,8 @@ test('camera', async ({ page, account, device, captureScreen }) => {
   await setCameraAccess(page, true);
   await clickButtons(page, 'Done');
   await page.getByRole('tab', { name: /^Fixtures/ }).click();
-  await clickButtons(page, /^Add photo of/, 'Take photo', 'Zoom in');
+  await clickButtons(page, /^Add photo of/, 'Zoom in');
+  await takePhoto(page);
   await clickRadios(page, 'Ballast label');
   await page.getByRole('switch', { name: 'Flashlight' }).click();
   await expect(page.getByRole('button', { name: 'View 1 photo' })).toBeVisible();
@@ -62,6 +63,7 @@ test('gallery', async ({ page, account, device, captureScreen }) => {
   await expect(page.getByRole('button', { name: 'Ceiling photo, Not downloaded yet' })).toBeVisible();
   await captureScreen('tab-not-downloaded');
   await clickButtons(page, /^Ballast label photo/);
+  await expect(page.getByRole('heading', { name: 'Not downloaded yet' })).toBeVisible();
   await captureScreen('viewer-not-downloaded');
 
   await account.setPhotoStoreMode('succeed');

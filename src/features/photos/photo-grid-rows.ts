@@ -6,6 +6,14 @@ export type PhotoGridRow
     | { type: 'tiles'; key: string; tiles: (ShownPhoto | 'add')[] };
 
 const SPACE_KEY = 'space';
+const MIN_COLUMN_COUNT = 2;
+/** Each of these window widths adds a column. */
+const COLUMN_BREAKPOINTS = [360, 560, 1100];
+
+/** Taken from the window, because measuring the list would draw its first frame with the wrong count. */
+export function getPhotoColumnCount(windowWidth: number): number {
+  return MIN_COLUMN_COUNT + COLUMN_BREAKPOINTS.filter(breakpoint => windowWidth >= breakpoint).length;
+}
 
 /** The space's own section, which starts with the Add tile, and then a section for each line that has photos. */
 export function createPhotoGridRows(photos: ShownPhoto[], columnCount: number): PhotoGridRow[] {

@@ -10,7 +10,7 @@ import { PHOTO_CATEGORIES } from '@/domain/enums';
 type CategoryPickerProps = { value: PhotoCategory; onChange: (category: PhotoCategory) => void };
 
 const CATEGORY_ICONS: Record<PhotoCategory, IconName> = {
-  fixture: 'lightbulb-fluorescent-tube-outline',
+  fixture: 'ceiling-light-outline',
   nameplate: 'card-text-outline',
   ballast: 'barcode',
   ceiling: 'view-grid-outline',

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cn } from 'tailwind-variants';
 import { ScopedTheme } from 'uniwind';
 import { ScreenFooter } from '@/components/layout/screen-footer';
+import { useIsShortWindow } from '@/components/layout/use-is-short-window';
 
 type MediaLayoutProps = { header: ReactNode; media: ReactNode; options?: ReactNode; actions?: ReactNode };
 
@@ -17,6 +18,7 @@ export function MediaLayout({ header, media, options, actions }: MediaLayoutProp
   const { top, right, bottom, left } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isFocused = useIsFocused();
+  const isShortWindow = useIsShortWindow();
   const isLandscape = width > height;
   return (
     <ScopedTheme theme="dark">
@@ -24,12 +26,14 @@ export function MediaLayout({ header, media, options, actions }: MediaLayoutProp
       <View className={cn('flex-1 bg-background', isLandscape && 'flex-row')} style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
         {!isLandscape && header}
         <View className={cn('flex-1', isLandscape && 'pt-3')} style={{ paddingBottom: isLandscape ? Math.max(bottom, 12) : 0 }}>{media}</View>
-        <View className={isLandscape ? 'w-[46%] max-w-90' : 'w-full max-w-160 self-center'}>
+        <View className={isLandscape ? 'w-[40%] max-w-90 min-w-76' : 'w-full max-w-160 self-center'}>
           {isLandscape && header}
-          <ScrollView alwaysBounceVertical={false} className={isLandscape ? 'flex-1' : 'grow-0'} contentContainerClassName={cn('gap-3 px-4', isLandscape ? 'grow justify-end' : 'pt-3')}>
-            {options}
-          </ScrollView>
-          <ScreenFooter variant="plain">{actions}</ScreenFooter>
+          <View className={cn(isLandscape && 'flex-1', isShortWindow ? 'justify-end' : 'justify-center')}>
+            <ScreenFooter variant="plain" className="shrink">
+              <ScrollView alwaysBounceVertical={false} className="grow-0" contentContainerClassName="gap-3">{options}</ScrollView>
+              {actions}
+            </ScreenFooter>
+          </View>
         </View>
       </View>
     </ScopedTheme>

@@ -3,8 +3,9 @@ import type { ZoomTransform } from '@/features/photos/hooks/use-photo-zoom';
 import type { ShownPhoto } from '@/features/photos/hooks/use-photos';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { NO_ZOOM } from '@/features/photos/hooks/use-photo-zoom';
 import { getPhotoStatus, PHOTO_STATUS_STYLES } from '@/features/photos/photo-status';
 import { useAccountPhotos } from '@/lib/photos/account-photos-context';
 import { MediaNotice } from './media-notice';
@@ -29,24 +30,15 @@ function PageContent({ photo }: { photo: ShownPhoto }) {
   }
   // Downscaling to the frame would blur the small print that the auditor zooms in to read.
   return (
-    <Image
-      accessible
-      role="img"
-      accessibilityLabel={t('viewer.image', { category: t(`categories.${photo.category}`) })}
-      source={photo.fileUri}
-      contentFit="contain"
-      allowDownscaling={false}
-      cachePolicy="none"
-      draggable={false}
-      style={StyleSheet.absoluteFill}
-    />
+    <View accessible role="img" aria-label={t('viewer.image', { category: t(`categories.${photo.category}`) })} className="flex-1">
+      <Image source={photo.fileUri} alt="" contentFit="contain" allowDownscaling={false} cachePolicy="none" draggable={false} style={StyleSheet.absoluteFill} />
+    </View>
   );
 }
 
 export function PhotoPage({ photo, index, isSelected, pageWidth, position, zoom }: PhotoPageProps) {
-  const isZoomable = isSelected && photo.fileUri !== null;
   const animatedStyle = useAnimatedStyle(() => {
-    const { scale, x, y } = isZoomable ? zoom.get() : { scale: 1, x: 0, y: 0 };
+    const { scale, x, y } = isSelected ? zoom.get() : NO_ZOOM;
     return { transform: [{ translateX: (index - position.get()) * pageWidth + x }, { translateY: y }, { scale }] };
   });
   return (

@@ -10,7 +10,7 @@ type PhotoPagerProps = { photos: ShownPhoto[]; photo: ShownPhoto; onIndexChange:
 
 const PAGE_GAP = 16;
 
-/** Shows `photo`, and mounts only its two neighbours, because each decoded image takes 12 MB. */
+/** Shows `photo`, and mounts only its two neighbors, because each decoded image takes 12 MB. */
 export function PhotoPager({ photos, photo, onIndexChange }: PhotoPagerProps) {
   const { width, height } = useWindowDimensions();
   const [frame, setFrame] = useState({ width, height });

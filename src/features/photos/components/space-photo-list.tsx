@@ -3,21 +3,19 @@ import type { Space } from '@/domain/records';
 import type { PhotoGridRow } from '@/features/photos/photo-grid-rows';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useColumnCount } from '@/components/layout/use-column-count';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryState } from '@/components/ui/query-state';
 import { SectionLabel } from '@/components/ui/section-label';
 import { getParentLabel } from '@/features/photos/get-parent-label';
 import { usePhotos } from '@/features/photos/hooks/use-photos';
-import { createPhotoGridRows } from '@/features/photos/photo-grid-rows';
+import { createPhotoGridRows, getPhotoColumnCount } from '@/features/photos/photo-grid-rows';
 import { useStackNavigation } from '@/lib/navigation/routes';
 import { AddPhotoTile, PhotoTile } from './photo-tile';
 
 type SpacePhotoListProps = { space: Pick<Space, 'id'>; header: ReactElement };
 
-const MIN_COLUMN_WIDTH = 120;
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 16 };
 
 /** The Photos tab: the space's own photos, then those of its lines. `header` scrolls with them. */
@@ -25,13 +23,14 @@ export function SpacePhotoList({ space: { id: spaceId }, header }: SpacePhotoLis
   const { t } = useTranslation('photos');
   const navigation = useStackNavigation();
   const query = usePhotos({ spaceId });
-  const { columnCount, onLayout } = useColumnCount(MIN_COLUMN_WIDTH);
+  const columnCount = getPhotoColumnCount(useWindowDimensions().width);
   const rows = query.isSuccess && query.data.length > 0 ? createPhotoGridRows(query.data, columnCount) : [];
   const openCamera = () => navigation.navigate('PhotoCapture', { spaceId, fixtureLineId: null });
 
   function renderRow({ item: row }: { item: PhotoGridRow }) {
     if (row.type === 'heading') {
-      return <SectionLabel label={row.fixtureLine === null ? t('list.spaceSection') : getParentLabel(row.fixtureLine)} className="pt-2 pb-2" />;
+      const label = row.fixtureLine === null ? t('list.spaceSection') : getParentLabel(row.fixtureLine, row.fixtureLine.location);
+      return <SectionLabel label={label} className="pt-3 pb-2" />;
     }
     return (
       <View className="-mx-1 flex-row pb-2">
@@ -57,17 +56,15 @@ export function SpacePhotoList({ space: { id: spaceId }, header }: SpacePhotoLis
   );
 
   return (
-    <View className="flex-1" onLayout={onLayout}>
-      <FlashList
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={row => row.key}
-        getItemType={row => row.type}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={CONTENT_STYLE}
-        ListHeaderComponent={header}
-        ListEmptyComponent={emptyState}
-      />
-    </View>
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={row => row.key}
+      getItemType={row => row.type}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={CONTENT_STYLE}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+    />
   );
 }

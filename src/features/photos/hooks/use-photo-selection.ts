@@ -1,7 +1,7 @@
 import type { ShownPhoto } from './use-photos';
 import { useState } from 'react';
 
-/** Follows the selected photo while the list changes. If it is deleted, its neighbour is selected. */
+/** Follows the selected photo while the list changes. If it is deleted, its neighbor is selected. */
 export function usePhotoSelection(photos: ShownPhoto[], initialPhotoId: string) {
   const [selection, setSelection] = useState({ photoId: initialPhotoId, lastIndex: -1 });
   const foundIndex = photos.findIndex(photo => photo.id === selection.photoId);

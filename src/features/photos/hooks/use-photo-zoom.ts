@@ -1,15 +1,19 @@
+import type { ShownPhoto } from './use-photos';
 import type { ImageSize } from '@/lib/photos/photo-services';
 import { useEffect } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { clamp, useSharedValue, withTiming } from 'react-native-reanimated';
 import { TRANSITION_DURATION_MS } from '@/components/ui/motion';
 
-/** `x` and `y` move the scaled image away from the centre of the frame. */
+/** `x` and `y` move the scaled image away from the center of the frame. */
 export type ZoomTransform = { scale: number; x: number; y: number };
 
-const NO_ZOOM: ZoomTransform = { scale: 1, x: 0, y: 0 };
+export const NO_ZOOM: ZoomTransform = { scale: 1, x: 0, y: 0 };
 const DOUBLE_TAP_SCALE = 3;
 const MAX_SCALE = 6;
+/** A smaller zoom is not visible, yet it would block the swipe. */
+const MIN_KEPT_SCALE = 1.1;
+const TIMING = { duration: TRANSITION_DURATION_MS };
 
 /** Keeps the image's edges from moving inside the frame. */
 function limitTransform({ scale, x, y }: ZoomTransform, image: ImageSize, frame: ImageSize): ZoomTransform {
@@ -31,28 +35,34 @@ function scaleAboutPoint(transform: ZoomTransform, targetScale: number, point: {
 }
 
 /** Pinch, double tap and drag for one photo. The zoom resets when the photo or the frame changes. */
-export function usePhotoZoom({ id, width, height }: ImageSize & { id: string }, frame: ImageSize) {
+export function usePhotoZoom({ id, width, height, fileUri }: ShownPhoto, frame: ImageSize) {
   const transform = useSharedValue(NO_ZOOM);
   const image = { width, height };
+  const hasImage = fileUri !== null;
   useEffect(() => transform.set(NO_ZOOM), [transform, id, frame]);
 
-  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+  const pinch = Gesture.Pinch().enabled(hasImage).onChange(({ scaleChange, focalX, focalY }) => {
     'worklet';
     const current = transform.get();
     transform.set(limitTransform(scaleAboutPoint(current, current.scale * scaleChange, { x: focalX, y: focalY }, frame), image, frame));
+  }).onEnd(() => {
+    'worklet';
+    if (transform.get().scale < MIN_KEPT_SCALE) {
+      transform.set(withTiming(NO_ZOOM, TIMING));
+    }
   });
 
-  const drag = Gesture.Pan().averageTouches(true).onChange(({ changeX, changeY }) => {
+  const drag = Gesture.Pan().enabled(hasImage).averageTouches(true).onChange(({ changeX, changeY }) => {
     'worklet';
     const { scale, x, y } = transform.get();
     transform.set(limitTransform({ scale, x: x + changeX, y: y + changeY }, image, frame));
   });
 
-  const doubleTap = Gesture.Tap().numberOfTaps(2).maxDistance(20).onEnd((point) => {
+  const doubleTap = Gesture.Tap().enabled(hasImage).numberOfTaps(2).maxDistance(20).onEnd((point) => {
     'worklet';
     const current = transform.get();
     const target = scaleAboutPoint(current, current.scale > 1 ? 1 : DOUBLE_TAP_SCALE, point, frame);
-    transform.set(withTiming(limitTransform(target, image, frame), { duration: TRANSITION_DURATION_MS }));
+    transform.set(withTiming(limitTransform(target, image, frame), TIMING));
   });
 
   return { transform, gestures: [pinch, drag, doubleTap] };
