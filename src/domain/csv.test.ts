@@ -22,6 +22,14 @@ describe('formatCsv', () => {
   it.each(['=1+1', '+1 lamp', '-2 level', '@dock', '=1+1\nsecond line'])('keeps %j from being read as a formula', (text) => {
     expect(parseCell(text)).toBe(`'${text}`);
   });
+
+  it.each(['007', '1E01', '2-14', '1/2', '1.10'])('keeps the name %s from being read as a number or a date', (text) => {
+    expect(parseCell(text)).toBe(`'${text}`);
+  });
+
+  it.each(['0', '101', '1A01', '2E', '1E01 Office', '2×4 32 W'])('leaves the name %s unchanged', (text) => {
+    expect(parseCell(text)).toBe(text);
+  });
 });
 
 describe('createCsvFileName', () => {
