@@ -1,7 +1,7 @@
 /** Siblings sort by `sortOrder`, and by `id` when two devices chose the same value. */
 export type SortKey = { id: string; sortOrder: number };
 
-export type InsertionPlan = {
+type InsertionPlan = {
   /** Ascending, one for each inserted row. */
   sortOrders: number[];
   /** New values for the siblings that must make room. Empty while the gap at the index is wide enough. */

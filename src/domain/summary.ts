@@ -22,7 +22,7 @@ export type VariantLoad = Load & FixtureVariant & { photographedLineCount: numbe
 export type LocatedLine = FixtureVariant & { id: string; spaceName: string; floorName: string };
 export type ControlTotal = { kind: ControlKind; controlType: ControlType; quantity: number };
 
-export type SummaryInput = {
+type SummaryInput = {
   spaceLoads: SpaceLoad[];
   /** Largest load first. */
   variantLoads: VariantLoad[];
@@ -49,7 +49,7 @@ export type AuditSummary = Load & Pick<SummaryInput, 'variantLoads' | 'controlTo
   checklist: Checklist;
 };
 
-export type SpaceState = 'counted' | 'not_counted' | 'no_fixtures' | 'no_access';
+type SpaceState = 'counted' | 'not_counted' | 'no_fixtures' | 'no_access';
 
 /** "No access" outlasts a partial count. "No fixtures here" is overruled by any count. */
 export function getSpaceState({ fixtureCount, skipReason }: Pick<SpaceLoad, 'fixtureCount' | 'skipReason'>): SpaceState {

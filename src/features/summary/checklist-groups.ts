@@ -6,7 +6,7 @@ import { joinDetails } from '@/features/fixtures/fixture-labels';
 export type ChecklistKind = keyof Checklist;
 
 /** The screen that fixes an entry. */
-export type ChecklistTarget = { spaceId: string; section: SpaceSection } | { fixtureLineId: string };
+type ChecklistTarget = { spaceId: string; section: SpaceSection } | { fixtureLineId: string };
 
 export type ChecklistEntry = { id: string; title: string; location: string | null; target: ChecklistTarget };
 export type ChecklistGroup = { kind: ChecklistKind; entries: ChecklistEntry[] };

@@ -17,7 +17,7 @@ export type SummaryCardRow = { key: string } & (
   | { type: 'control'; total: ControlTotal }
 );
 
-export type SummaryRow = { key: string; type: 'section'; section: Section } | (SummaryCardRow & CardEdges);
+type SummaryRow = { key: string; type: 'section'; section: Section } | (SummaryCardRow & CardEdges);
 
 /** A group of one entry is that entry. A larger group is one row until it is expanded. */
 function createChecklistRows(group: ChecklistGroup, isExpanded: boolean): SummaryCardRow[] {

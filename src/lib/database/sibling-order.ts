@@ -57,7 +57,7 @@ export async function reserveSortOrdersAfter(writer: RecordWriter, group: Siblin
 }
 
 /** A negative `offset` moves the row towards the start. It stops at either end. */
-export type SiblingMove = { group: SiblingGroup; id: string; offset: number };
+type SiblingMove = { group: SiblingGroup; id: string; offset: number };
 
 /** Writes only the moved row while its target has a gap, so that a move cannot overwrite another device's edit of a sibling. */
 export function moveSibling(store: RecordStore, { group, id, offset }: SiblingMove): Promise<void> {

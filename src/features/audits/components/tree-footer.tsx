@@ -13,7 +13,7 @@ const MIN_WIDTH_WITH_ICONS = 320;
 export function TreeFooter({ audit, hasFloors, onAddFloor }: { audit: Audit; hasFloors: boolean; onAddFloor: () => void }) {
   const { t } = useTranslation(['audits', 'summary']);
   const navigation = useStackNavigation();
-  const { mutate: markComplete, isPending } = useMarkComplete();
+  const { mutate: markComplete } = useMarkComplete();
   const [hasIcons, setHasIcons] = useState(true);
   const statusAction = audit.status === 'complete'
     ? { icon: 'chart-box-outline' as const, label: t('tree.summary'), onPress: () => navigation.navigate('AuditSummary', { auditId: audit.id }) }
@@ -23,7 +23,7 @@ export function TreeFooter({ audit, hasFloors, onAddFloor }: { audit: Audit; has
     <ScreenFooter>
       <View className="flex-row flex-wrap gap-3" onLayout={event => setHasIcons(event.nativeEvent.layout.width >= MIN_WIDTH_WITH_ICONS)}>
         <Button icon={hasIcons ? 'plus' : undefined} label={t('tree.addFloor')} variant={hasFloors ? 'secondary' : 'primary'} onPress={onAddFloor} className="grow px-3" />
-        <Button {...statusAction} icon={hasIcons ? statusAction.icon : undefined} variant={hasFloors ? 'primary' : 'secondary'} isLoading={isPending && hasIcons} className="grow px-3" />
+        <Button {...statusAction} icon={hasIcons ? statusAction.icon : undefined} variant={hasFloors ? 'primary' : 'secondary'} className="grow px-3" />
       </View>
     </ScreenFooter>
   );

@@ -9,8 +9,8 @@ import { fixtureLines, floors, photos, spaces } from '@/lib/database/record-tabl
 
 export const SPACE_PAGE_SIZE = 25;
 
-export type AuditTotals = { fixtureCount: number; connectedWatts: number; photoCount: number };
-export type FloorTotals = { fixtureCount: number; photoCount: number };
+type AuditTotals = { fixtureCount: number; connectedWatts: number; photoCount: number };
+type FloorTotals = { fixtureCount: number; photoCount: number };
 export type TreeFloor = Pick<Floor, 'id' | 'auditId' | 'name'> & { spaceCount: number };
 export type TreeSpace = Pick<Space, 'id' | 'floorId' | 'name' | 'skipReason'> & { fixtureCount: number; connectedWatts: number };
 export type SpacePosition = { floorId: string; spaceIndex: number };
