@@ -31,7 +31,7 @@ function PageContent({ photo }: { photo: ShownPhoto }) {
   // Downscaling to the frame would blur the small print that the auditor zooms in to read.
   return (
     <View accessible role="img" aria-label={t('viewer.image', { category: t(`categories.${photo.category}`) })} className="flex-1">
-      <Image source={photo.fileUri} alt="" contentFit="contain" allowDownscaling={false} cachePolicy="none" draggable={false} style={StyleSheet.absoluteFill} />
+      <Image source={photo.fileUri} accessibilityLabel="" contentFit="contain" allowDownscaling={false} cachePolicy="none" draggable={false} style={StyleSheet.absoluteFill} />
     </View>
   );
 }

@@ -10,7 +10,7 @@ export function PhotoThumbnail({ photo }: { photo: ShownPhoto }) {
     <View aria-hidden className="absolute inset-0 items-center justify-center bg-border">
       {photo.fileUri === null
         ? <Icon icon={PHOTO_STATUS_STYLES[getPhotoStatus(photo)].icon} size={28} color="muted-foreground" />
-        : <Image source={photo.fileUri} alt="" recyclingKey={photo.id} cachePolicy="memory" style={StyleSheet.absoluteFill} />}
+        : <Image source={photo.fileUri} accessibilityLabel="" recyclingKey={photo.id} cachePolicy="memory" style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
