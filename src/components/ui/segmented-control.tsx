@@ -7,14 +7,14 @@ import { Text } from './text';
 const segmentedStyles = tv({
   slots: {
     track: 'flex-row',
-    segment: 'min-w-11 active:opacity-60',
-    thumb: 'grow items-center justify-center',
+    segment: 'min-w-11 justify-center active:opacity-60',
+    thumb: 'min-h-10 items-center justify-center',
     text: 'text-center font-semibold leading-[18px] text-muted-foreground',
   },
   variants: {
     variant: {
-      pill: { track: 'rounded-full bg-muted px-0.5', segment: 'min-h-12 grow basis-0 px-0.5 py-1', thumb: 'rounded-full px-1', text: 'text-[14px]' },
-      inField: { track: 'rounded-[11px] bg-border', segment: 'min-h-11 p-0.5', thumb: 'rounded-[9px] px-1', text: 'text-[13px]' },
+      pill: { track: 'rounded-full bg-muted px-0.5', segment: 'flex-1 px-0.5 py-1', thumb: 'rounded-full px-1', text: 'text-[14px]' },
+      inField: { track: 'rounded-[11px] bg-border', segment: 'p-0.5', thumb: 'rounded-[9px] px-1', text: 'text-[13px]' },
     },
     isSelected: { true: { thumb: 'bg-surface shadow-raised', text: 'text-foreground' } },
   },

@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import type { HostInstance, LayoutChangeEvent } from 'react-native';
 import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useIsShortWindow } from '@/components/layout/use-is-short-window';
 
 const FOCUSED_FIELD_MARGIN = 32;
 
 /** The scrolling part of a sheet. When the keyboard shortens it, the focused field is scrolled back into view. */
 export function SheetBody({ children }: { children: ReactNode }) {
+  const isShortWindow = useIsShortWindow();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const focusedFieldRef = useRef<HostInstance>(null);
@@ -21,7 +23,7 @@ export function SheetBody({ children }: { children: ReactNode }) {
   }
 
   return (
-    <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} onLayout={revealFocusedField} className="shrink grow">
+    <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} onLayout={revealFocusedField} className={isShortWindow ? 'shrink grow' : 'shrink grow-0'}>
       <View
         ref={contentRef}
         collapsable={false}

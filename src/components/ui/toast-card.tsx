@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { Easing, FadeInDown, ReduceMotion, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { cn } from 'tailwind-variants';
 import { UNDO_PERIOD_MS } from '@/domain/limits';
 import { Icon } from './icon';
 import { TRANSITION_DURATION_MS } from './motion';
@@ -45,7 +46,7 @@ export function ToastCard({ message, tone = 'success', actions = [] }: Toast) {
           </View>
           <View className="flex-row flex-wrap">
             {actions.map(({ label, onPress }) => (
-              <Pressable key={label} role="button" onPress={onPress} className="min-h-12 grow items-center justify-center px-4 active:opacity-60">
+              <Pressable key={label} role="button" onPress={onPress} className={cn('min-h-12 items-center justify-center px-4 active:opacity-60', isStacked && 'grow')}>
                 <Text className="font-semibold text-accent">{label}</Text>
               </Pressable>
             ))}

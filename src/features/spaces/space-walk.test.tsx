@@ -2,6 +2,7 @@ import type { Space } from '@/domain/records';
 import { renderSpace } from '@dev/testing/render-space';
 import { seedControl, seedFixtureLine, seedPhoto, seedSpace } from '@dev/testing/seed-records';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { spaces } from '@/lib/database/record-tables';
 import { findFollowingSpace, readSpaceTotals } from '@/lib/database/repositories/space-repository';
 
@@ -85,6 +86,17 @@ describe('next space', () => {
     await user.type(await openNextSpaceSheet(), 'B');
     await user.press(screen.getByTestId('sheet-scrim'));
     await user.press(getButton('Keep editing'));
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Classroom 102B');
+  });
+
+  it('gives the back button to the dialog first, and then to the sheet', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const { user, openNextSpaceSheet } = await openClassroom();
+    await user.type(await openNextSpaceSheet(), 'B');
+    const pressBack = () => act(async () => addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+    await pressBack();
+    expect(await findHeading('Discard this entry?')).toBeOnTheScreen();
+    await pressBack();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Classroom 102B');
   });
 
