@@ -1,6 +1,6 @@
 import type { IconSource } from './icon';
 
-export type Option<Value> = { value: Value; label: string; icon?: IconSource };
+type Option<Value> = { value: Value; label: string; icon?: IconSource };
 
 /** The props of a control that selects one option. `label` is the group's accessible name, and is not shown. */
 export type OptionGroupProps<Value> = {

@@ -7,7 +7,7 @@ import { hideToast } from './toast';
 
 export type SheetEntry = { id: number; element: ReactElement; isClosing: boolean };
 
-export type Confirmation = {
+type Confirmation = {
   title: string;
   message: string;
   confirmLabel: string;

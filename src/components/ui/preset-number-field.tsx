@@ -7,7 +7,7 @@ import { ChipRow } from './chip-row';
 import { Field } from './field';
 import { NumberField } from './number-field';
 
-export type PresetNumberFieldProps = NumberFieldProps & {
+type PresetNumberFieldProps = NumberFieldProps & {
   presets: readonly number[];
   isRequired?: boolean;
   /** Receives a chip's text in place of `onChangeText`. */

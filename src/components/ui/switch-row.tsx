@@ -1,7 +1,20 @@
-import { Pressable, Switch, View } from 'react-native';
-import { cn } from 'tailwind-variants';
+import { Pressable, View } from 'react-native';
+import { cn, tv } from 'tailwind-variants';
+import { Icon } from './icon';
 import { Text } from './text';
-import { useThemeColor } from './use-theme-color';
+
+const switchStyles = tv({
+  slots: {
+    track: 'h-8 w-13 flex-row items-center rounded-full border-2',
+    thumb: 'items-center justify-center rounded-full',
+  },
+  variants: {
+    isOn: {
+      true: { track: 'justify-end border-accent bg-accent px-0.5', thumb: 'size-6 bg-on-accent' },
+      false: { track: 'border-muted-foreground bg-muted px-1.5', thumb: 'size-4 bg-muted-foreground' },
+    },
+  },
+});
 
 type SwitchRowProps = {
   label: string;
@@ -11,17 +24,18 @@ type SwitchRowProps = {
   className?: string;
 };
 
-/** The whole row is a touch target. Screen readers get only the switch, which has the label as its name. */
+/** The whole row is the switch, so that the touch target is not limited to the track. */
 export function SwitchRow({ label, description, value, onChange, className }: SwitchRowProps) {
-  const trackColor = { true: useThemeColor('accent'), false: useThemeColor('muted-foreground') };
-  const thumbColor = useThemeColor('on-inverse');
+  const { track, thumb } = switchStyles({ isOn: value });
   return (
-    <View className={cn('flex-row items-center gap-3', className)}>
-      <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)} className="min-h-12 flex-1 justify-center active:opacity-60">
+    <Pressable role="switch" aria-label={label} aria-checked={value} accessibilityHint={description} onPress={() => onChange(!value)} className={cn('min-h-12 flex-row items-center gap-3 active:opacity-60', className)}>
+      <View className="flex-1">
         <Text className="font-medium">{label}</Text>
         {description !== undefined && <Text variant="caption">{description}</Text>}
-      </Pressable>
-      <Switch aria-label={label} value={value} onValueChange={onChange} trackColor={trackColor} thumbColor={thumbColor} hitSlop={12} />
-    </View>
+      </View>
+      <View className={track()}>
+        <View className={thumb()}>{value && <Icon icon="check" size={16} color="accent" />}</View>
+      </View>
+    </Pressable>
   );
 }

@@ -6,7 +6,7 @@ import { tv } from 'tailwind-variants';
 import { MAX_NOTES_LENGTH, MAX_SHORT_TEXT_LENGTH } from '@/domain/limits';
 import { Field } from './field';
 import { MAX_FONT_SCALE } from './fonts';
-import { SheetSubmitContext } from './sheet-context';
+import { FocusedFieldContext, SheetSubmitContext } from './sheet-context';
 import { useThemeColor } from './use-theme-color';
 
 const textFieldStyles = tv({
@@ -38,6 +38,7 @@ export function TextField({ label, isLabelHidden, error, hint, trailing, shouldS
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInput>(null);
   const submitSheet = use(SheetSubmitContext);
+  const setFocusedField = use(FocusedFieldContext);
   const placeholderColor = useThemeColor('muted-foreground');
   const cursorColor = useThemeColor('accent-text');
   const { box, input } = textFieldStyles({ isFocused, isInvalid: error !== undefined, isMultiline: props.multiline, hasTrailing: Boolean(trailing) });
@@ -69,10 +70,12 @@ export function TextField({ label, isLabelHidden, error, hint, trailing, shouldS
           className={input({ className: inputClassName })}
           onFocus={(event) => {
             setIsFocused(true);
+            setFocusedField?.(inputRef.current);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
+            setFocusedField?.(null);
             onBlur?.(event);
           }}
           {...props}
