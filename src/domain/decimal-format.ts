@@ -1,4 +1,4 @@
-export type DecimalFormat = {
+type DecimalFormat = {
   decimalSeparator: string;
   groupingSeparator: string;
   minFractionDigits?: number;

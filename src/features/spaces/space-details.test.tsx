@@ -122,6 +122,14 @@ describe('space details', () => {
     await expectStored({ voltage: 600 });
   });
 
+  it('replaces an unfinished entry with a pressed suggestion', async () => {
+    const { user, store, floor, pressButtons } = await openDetails();
+    await act(() => seedSpace(store, floor, { name: 'Lobby', sortOrder: 0, ceilingHeight: 9 }));
+    await user.type(getField('Ceiling height'), 'x', SKIP_BLUR);
+    await pressButtons('9 ft ceiling');
+    await waitFor(() => expect(getField('Ceiling height')).toHaveDisplayValue('9'));
+  });
+
   it('applies a previous measurement only when its suggestion is pressed', async () => {
     const { store, floor, pressButtons, expectStored } = await openDetails();
     await act(() => seedSpace(store, floor, { name: 'Lobby', sortOrder: 0, ceilingHeight: 9, colorTempK: 4100 }));

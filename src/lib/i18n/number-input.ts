@@ -5,7 +5,7 @@ import { parseDecimalInput } from '@/domain/decimal-input';
 import { NUMBER_RANGES } from '@/domain/limits';
 import { getDeviceSeparators } from './device-separators';
 
-export type NumberInput
+type NumberInput
   = | { status: 'valid'; value: number }
     | { status: 'empty'; value: null }
     | { status: 'invalid'; value: null; isBelowMinimum: boolean };

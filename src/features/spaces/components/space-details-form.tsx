@@ -1,5 +1,7 @@
 import type { DetailField } from './space-details-summary';
 import type { Space } from '@/domain/records';
+import type { SpaceChanges } from '@/lib/database/repositories/space-repository';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { ScreenScrollView } from '@/components/layout/screen-scroll-view';
@@ -25,6 +27,14 @@ export function SpaceDetailsForm({ space, focusedField, onCollapse }: SpaceDetai
   const { t } = useTranslation(['spaces', 'common']);
   const updateSpace = useUpdateSpace(space.id);
   const isStacked = useWindowDimensions().fontScale > 1 || (space.areaValue ?? 0) > MAX_SIDE_BY_SIDE_AREA;
+  // The key of the fields that a suggestion fills. Remounting ends an open entry, which would overwrite the suggestion on blur.
+  const [appliedSuggestionCount, setAppliedSuggestionCount] = useState(0);
+
+  function applySuggestion(changes: SpaceChanges) {
+    updateSpace(changes);
+    setAppliedSuggestionCount(appliedSuggestionCount + 1);
+  }
+
   return (
     <ScreenScrollView className="w-full max-w-168 self-center">
       <Card className="gap-3 pt-0.5">
@@ -49,18 +59,19 @@ export function SpaceDetailsForm({ space, focusedField, onCollapse }: SpaceDetai
             className={isStacked ? 'basis-full' : 'grow basis-42'}
           />
           <AutoSaveMeasurementField
+            key={appliedSuggestionCount}
             label={t('details.ceilingHeight')}
             measurement={{ value: space.ceilingHeight, unit: space.heightUnit }}
             units={HEIGHT_UNITS}
             convert={convertHeight}
             range={NUMBER_RANGES.height}
             onSave={({ value, unit }) => updateSpace({ ceilingHeight: value, heightUnit: unit })}
-            autoFocus={focusedField === 'ceiling'}
+            autoFocus={focusedField === 'ceiling' && appliedSuggestionCount === 0}
             className="grow basis-36"
           />
         </View>
-        <MeasurementSuggestions space={space} onChange={updateSpace} />
-        <AutoSavePresetField label={t('details.colorTemp')} presets={COMMON_COLOR_TEMPS} range={NUMBER_RANGES.colorTemp} value={space.colorTempK} onSave={colorTempK => updateSpace({ colorTempK })} />
+        <MeasurementSuggestions space={space} onChange={applySuggestion} />
+        <AutoSavePresetField key={appliedSuggestionCount} label={t('details.colorTemp')} presets={COMMON_COLOR_TEMPS} range={NUMBER_RANGES.colorTemp} value={space.colorTempK} onSave={colorTempK => updateSpace({ colorTempK })} />
         <AutoSavePresetField label={t('details.voltage')} presets={COMMON_VOLTAGES} range={NUMBER_RANGES.voltage} value={space.voltage} onSave={voltage => updateSpace({ voltage })} />
         <ScheduleFields space={space} autoFocus={focusedField === 'schedule'} onChange={updateSpace} />
         <AutoSaveMeasurementField

@@ -18,8 +18,8 @@ export const COPY_COUNT_RANGES = {
 } as const satisfies Record<string, NumberRange>;
 
 export type DuplicableEntity = keyof typeof COPY_COUNT_RANGES;
-export type Duplication = { id: string; copyCount: number };
-export type CopiedFixtures = { lineIds: string[]; controlIds: string[] };
+type Duplication = { id: string; copyCount: number };
+type CopiedFixtures = { lineIds: string[]; controlIds: string[] };
 
 /** In insertion order, so that copies are listed in the order of their originals. */
 async function readContents(reader: Reader, spaceIds: string[]) {

@@ -10,7 +10,7 @@ import { fixtureLines, spaces } from '@/lib/database/record-tables';
 const SOURCE_LIMIT = 5;
 // The first scan usually suffices. The second looks past a long run of identical spaces.
 const SHORT_SCAN_LINE_COUNT = 50;
-const LONG_SCAN_LINE_COUNT = 1000;
+const LONG_SCAN_LINE_COUNT = 400;
 
 export type CopySource = { id: string; name: string; counts: FixtureCount[] };
 

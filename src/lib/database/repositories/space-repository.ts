@@ -17,9 +17,9 @@ import { outboxItems } from '@/lib/database/sync-tables';
 const RECENT_SCHEDULE_LIMIT = 4;
 
 export type SpaceDetail = { space: Space; floorName: string };
-export type SpaceTotals = Record<'fixtureCount' | 'connectedWatts' | 'lineCount' | 'controlCount' | 'photoCount', number>;
+type SpaceTotals = Record<'fixtureCount' | 'connectedWatts' | 'lineCount' | 'controlCount' | 'photoCount', number>;
 export type SpaceChanges = Omit<RecordChanges<'space'>, 'annualHours'>;
-export type NewSpace = Pick<Space, 'floorId' | 'name' | 'areaUnit' | 'heightUnit' | 'lightUnit' | 'voltage'> & Schedule;
+type NewSpace = Pick<Space, 'floorId' | 'name' | 'areaUnit' | 'heightUnit' | 'lightUnit' | 'voltage'> & Schedule;
 export type SpacePosition = Pick<Space, 'id' | 'floorId' | 'sortOrder'>;
 
 /** Returns null if the space is deleted. */
