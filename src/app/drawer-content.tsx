@@ -20,29 +20,32 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
   const isOpen = useDrawerStatus() === 'open';
   const activeRouteName = state.routes[state.index]?.name;
 
+  // A native ScrollView ignores `aria-hidden`, so a View carries it.
   return (
-    <DrawerContentScrollView aria-hidden={!isOpen}>
-      <View className="gap-3 px-3 pt-4 pb-6">
-        <Logo size={56} />
-        <View>
-          <Text variant="title">{t('auth:appName')}</Text>
-          <Text variant="caption" numberOfLines={1}>{email}</Text>
+    <View aria-hidden={!isOpen} collapsable={false} className="flex-1">
+      <DrawerContentScrollView>
+        <View className="gap-3 px-3 pt-4 pb-6">
+          <Logo size={56} />
+          <View>
+            <Text variant="title">{t('auth:appName')}</Text>
+            <Text variant="caption" numberOfLines={1}>{email}</Text>
+          </View>
         </View>
-      </View>
-      <View className="gap-1">
-        {DRAWER_ITEMS.map(({ routeName, icon }) => (
-          <ListRow
-            key={routeName}
-            className="rounded-card px-3 py-2"
-            title={t(`drawer.${routeName}`)}
-            icon={icon}
-            iconTone={routeName === activeRouteName ? 'accent' : 'neutral'}
-            isSelected={routeName === activeRouteName}
-            trailing={routeName === 'SyncStatus' && isOpen && <AccountSyncBadge />}
-            onPress={() => navigation.navigate(routeName)}
-          />
-        ))}
-      </View>
-    </DrawerContentScrollView>
+        <View className="gap-1">
+          {DRAWER_ITEMS.map(({ routeName, icon }) => (
+            <ListRow
+              key={routeName}
+              className="rounded-card px-3 py-2"
+              title={t(`drawer.${routeName}`)}
+              icon={icon}
+              iconTone={routeName === activeRouteName ? 'accent' : 'neutral'}
+              isSelected={routeName === activeRouteName}
+              trailing={routeName === 'SyncStatus' && isOpen && <AccountSyncBadge />}
+              onPress={() => navigation.navigate(routeName)}
+            />
+          ))}
+        </View>
+      </DrawerContentScrollView>
+    </View>
   );
 }
