@@ -52,7 +52,8 @@ export default function createAppConfig({ projectRoot }: { projectRoot: string }
       ['expo-camera', { cameraPermission: CAMERA_PERMISSION, microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false }],
       ['expo-image-picker', { cameraPermission: CAMERA_PERMISSION, photosPermission: PHOTOS_PERMISSION, microphonePermission: false }],
       'expo-background-task',
-      'expo-localization',
+      // The app is in English only, and Android would otherwise mirror it on a right-to-left phone.
+      ['expo-localization', { supportsRTL: false }],
       'expo-sqlite',
     ],
   };
