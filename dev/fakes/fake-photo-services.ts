@@ -19,7 +19,7 @@ type FakeDeviceState = {
   pendingSelection: Bytes[];
 };
 
-export type FakePhotoServices = PhotoServices & { files: FakePhotoFiles; device: FakeDeviceState; remote: FakePhotoStore };
+type FakePhotoServices = PhotoServices & { files: FakePhotoFiles; device: FakeDeviceState; remote: FakePhotoStore };
 
 const JPEG_START = [0xFF, 0xD8];
 const JPEG_END = [0xFF, 0xD9];

@@ -7,7 +7,7 @@ import { pipeline } from 'node:stream/promises';
 import { createSignedUrl } from './access';
 import { HttpError, sendJson } from './http-messages';
 
-export type FileExchange = Exchange & { directory: string; remotePath: string };
+type FileExchange = Exchange & { directory: string; remotePath: string };
 
 function getExistingFilePath({ directory, remotePath }: FileExchange): string {
   const filePath = path.join(directory, remotePath);

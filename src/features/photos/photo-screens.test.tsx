@@ -76,6 +76,17 @@ describe('the camera', () => {
     expect(await listSpacePhotos()).toMatchObject([{ fixtureLineId: otherLine.id }]);
   });
 
+  it('files a photo from the toast after Add with the new line', async () => {
+    const { pressButtons, pressRadios, takePhotos, listSpacePhotos } = await renderLines();
+    await pressButtons('Add fixture');
+    await pressRadios('T8', 'Strip', '4 ft 32 W', '2 lamps');
+
+    await pressButtons('+1', 'Add', 'Add photo');
+    await takePhotos('Fixture');
+
+    expect(await listSpacePhotos()).toMatchObject([{ fixtureLine: { style: 'strip' } }]);
+  });
+
   it('files a photo from the Photos tab with the space', async () => {
     const { pressButtons, pressByRole, listSpacePhotos } = await renderLines();
     await pressByRole('tab', 'Photos');

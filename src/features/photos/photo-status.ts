@@ -3,7 +3,7 @@ import type { IconName } from '@/components/ui/icon';
 import type { Tone } from '@/components/ui/tone';
 import type { UploadState } from '@/domain/enums';
 
-export type PhotoStatus = UploadState | 'notDownloaded' | 'missing';
+type PhotoStatus = UploadState | 'notDownloaded' | 'missing';
 
 export const PHOTO_STATUS_STYLES: Record<PhotoStatus, { icon: IconName; tone: Tone }> = {
   local: { icon: 'cloud-upload-outline', tone: 'info' },

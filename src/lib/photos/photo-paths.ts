@@ -1,6 +1,6 @@
 import type { Photo } from '@/domain/records';
 
-export type PhotoIds = Pick<Photo, 'id' | 'auditId' | 'spaceId'>;
+type PhotoIds = Pick<Photo, 'id' | 'auditId' | 'spaceId'>;
 
 const PATH_SEGMENT_PATTERN = /^[\w-]+$/;
 

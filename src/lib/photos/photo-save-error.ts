@@ -1,4 +1,4 @@
-export type PhotoSaveFailure = 'unreadable' | 'storageFull' | 'parentDeleted' | 'unknown';
+type PhotoSaveFailure = 'unreadable' | 'storageFull' | 'parentDeleted' | 'unknown';
 
 export class PhotoSaveError extends Error {
   constructor(readonly failure: PhotoSaveFailure, cause: unknown) {

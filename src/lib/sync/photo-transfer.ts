@@ -17,7 +17,7 @@ import { createTimer } from './scheduler';
 export const MAX_PARALLEL_JOBS = 3;
 
 /** Both counts are 0 while no upload is running. */
-export type UploadProgress = { uploadedCount: number; totalCount: number };
+type UploadProgress = { uploadedCount: number; totalCount: number };
 
 export type PhotoTransfer = {
   progress: StoreApi<UploadProgress>;

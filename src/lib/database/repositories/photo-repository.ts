@@ -11,9 +11,9 @@ import { deleteRecord, insertRecord, updateRecord } from '@/lib/database/record-
 type PhotoParentIds = Pick<Photo, 'spaceId' | 'fixtureLineId'>;
 type FixtureLineName = Pick<FixtureLine, 'technology' | 'style' | 'location'>;
 
-export type NewPhoto = PhotoParentIds & Pick<Photo, 'id' | 'category' | 'width' | 'height' | 'takenAt' | 'localUri'>;
+type NewPhoto = PhotoParentIds & Pick<Photo, 'id' | 'category' | 'width' | 'height' | 'takenAt' | 'localUri'>;
 export type ListedPhoto = Photo & { fixtureLine: FixtureLineName | null };
-export type PhotoParent = { spaceName: string; fixtureLine: FixtureLineName | null };
+type PhotoParent = { spaceName: string; fixtureLine: FixtureLineName | null };
 
 /** The photos of one line or, when `fixtureLineId` is absent, of a space and all its lines. */
 export type PhotoScope = { spaceId: string; fixtureLineId?: string };
