@@ -5,7 +5,7 @@ import { TECHNOLOGIES } from './enums';
 import { FIXTURE_HOUSINGS } from './fixture-housings';
 import { getFixtureTypeKey, isStandardStyle } from './fixture-type';
 
-export type FixtureType = {
+type FixtureType = {
   key: string;
   technology: Technology;
   style: FixtureStyle;

@@ -8,7 +8,7 @@ import { writeLocalChange } from '@/lib/database/record-store';
 import { controls } from '@/lib/database/record-tables';
 import { deleteRecord, insertRecord, updateRecord } from '@/lib/database/record-writes';
 
-export type NewControl = Omit<NewRecord<'control'>, 'auditId'>;
+type NewControl = Omit<NewRecord<'control'>, 'auditId'>;
 
 /** In insertion order. */
 export function listControls(reader: Reader, spaceId: string): Promise<Control[]> {
