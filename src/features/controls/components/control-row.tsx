@@ -19,7 +19,7 @@ export function ControlRow({ control }: { control: Control }) {
 
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-2 px-4 py-3">
-      <Pressable role="button" onPress={() => openEditSheet(false)} className="shrink grow basis-37 flex-row items-center gap-3 active:opacity-60">
+      <Pressable role="button" onPress={() => openEditSheet(false)} className="grow basis-37 flex-row items-center gap-3 active:opacity-60">
         <IconTile icon={CONTROL_ICONS[controlType]} tone={CONTROL_TONES[kind]} />
         <View className="flex-1">
           <Text variant="heading">{getControlTypeLabel(controlType)}</Text>
