@@ -11,7 +11,7 @@ export function LoadingState() {
   const color = useThemeColor('accent-text');
   return (
     <View className="grow items-center justify-center p-8">
-      <ActivityIndicator aria-label={t('loading')} size="large" color={color} />
+      <ActivityIndicator accessible accessibilityLabel={t('loading')} size="large" color={color} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import type { TextInputProps } from 'react-native';
 import { use, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { tv } from 'tailwind-variants';
 import { MAX_NOTES_LENGTH, MAX_SHORT_TEXT_LENGTH } from '@/domain/limits';
@@ -34,7 +35,9 @@ export type TextFieldProps = TextInputProps & {
   ref?: Ref<TextInput>;
 };
 
-export function TextField({ label, isLabelHidden, error, hint, trailing, shouldSubmitSheet, className, inputClassName, autoFocus, onFocus, onBlur, ref, ...props }: TextFieldProps) {
+export function TextField({ label, isLabelHidden, error, hint, trailing, shouldSubmitSheet, className, inputClassName, autoFocus, selectTextOnFocus, onChangeText, onFocus, onBlur, ref, ...props }: TextFieldProps) {
+  const { t } = useTranslation();
+  const [hasTyped, setHasTyped] = useState(false);
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInput>(null);
   const submitSheet = use(SheetSubmitContext);
@@ -67,6 +70,14 @@ export function TextField({ label, isLabelHidden, error, hint, trailing, shouldS
           disableFullscreenUI
           returnKeyType={shouldSubmitSheet ? 'done' : undefined}
           onSubmitEditing={shouldSubmitSheet ? submitSheet : undefined}
+          // An iOS number pad has no return key, and outside a sheet it covers the footer.
+          inputAccessoryViewButtonLabel={submitSheet === undefined ? t('done') : undefined}
+          // Android selects the text again when a focused field is resized, and the next digit would replace it.
+          selectTextOnFocus={selectTextOnFocus && !hasTyped}
+          onChangeText={(text) => {
+            setHasTyped(true);
+            onChangeText?.(text);
+          }}
           className={input({ className: inputClassName })}
           onFocus={(event) => {
             setIsFocused(true);
@@ -75,6 +86,7 @@ export function TextField({ label, isLabelHidden, error, hint, trailing, shouldS
           }}
           onBlur={(event) => {
             setIsFocused(false);
+            setHasTyped(false);
             setFocusedField?.(null);
             onBlur?.(event);
           }}

@@ -2,7 +2,7 @@ import type { Space } from '@/domain/records';
 import { renderSpace } from '@dev/testing/render-space';
 import { seedSpace } from '@dev/testing/seed-records';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 import { getLiveRecord } from '@/lib/database/record-reads';
 import { updateSpace } from '@/lib/database/repositories/space-repository';
 
@@ -51,6 +51,19 @@ describe('space details', () => {
     await user.type(getField('Ceiling height'), '0');
     await expectStored({ ceilingHeight: 3 });
     expect(screen.getByRole('alert', { name: 'Enter a number from 0 to 300' })).toBeOnTheScreen();
+  });
+
+  it('announces a range message to screen readers', async () => {
+    const { replaceText } = await openDetails();
+    await replaceText('Days a week', '8');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Enter a whole number from 0 to 7');
+  });
+
+  it('stops selecting the text of a number field once typing has begun', async () => {
+    const { user } = await openDetails();
+    expect(getField('Floor area')).toHaveProp('selectTextOnFocus', true);
+    await user.type(getField('Floor area'), '1', SKIP_BLUR);
+    expect(getField('Floor area')).toHaveProp('selectTextOnFocus', false);
   });
 
   it('keeps the name when its field is emptied', async () => {
