@@ -10,6 +10,8 @@ type Bytes = Uint8Array<ArrayBuffer>;
 /** What the system would answer. Tests assign to these fields. */
 type FakeDeviceState = {
   cameraPermission: CameraPermission;
+  /** Whether the system prompts although the permission is denied, as Android does until the denial is final. */
+  canAskAgain: boolean;
   /** The auditor's answer to the permission prompt. */
   promptAnswer: CameraPermission;
   openedSettingsCount: number;
@@ -33,6 +35,7 @@ export function createFakePhotoServices(remote: FakePhotoStore = createFakePhoto
   const files = createFakePhotoFiles(remote.download);
   const device: FakeDeviceState = {
     cameraPermission: 'granted',
+    canAskAgain: false,
     promptAnswer: 'granted',
     openedSettingsCount: 0,
     librarySelection: [createFakeJpeg()],
@@ -53,7 +56,9 @@ export function createFakePhotoServices(remote: FakePhotoStore = createFakePhoto
     camera: {
       getPermission: async () => device.cameraPermission,
       async requestPermission() {
-        device.cameraPermission = device.promptAnswer;
+        if (device.cameraPermission === 'undetermined' || device.canAskAgain) {
+          device.cameraPermission = device.promptAnswer;
+        }
         return device.cameraPermission;
       },
       async openSettings() {

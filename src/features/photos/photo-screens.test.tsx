@@ -188,6 +188,15 @@ describe('camera access', () => {
     expect(await screen.findByRole('heading', { name: 'Camera access is off' })).toBeOnTheScreen();
   });
 
+  it('prompts again after a one-time grant has expired', async () => {
+    const { pressButtons, device } = await renderLines();
+    Object.assign(device, { cameraPermission: 'denied', canAskAgain: true });
+
+    await pressButtons(LINE_CAMERA);
+
+    expect(await screen.findByRole('button', { name: 'Take photo', disabled: false })).toBeOnTheScreen();
+  });
+
   it('opens the camera on the return from Settings with access granted', async () => {
     const { pressButtons, device } = await renderLines();
     device.cameraPermission = 'denied';

@@ -22,7 +22,7 @@ export function LatestPhotoButton({ target, isSaving }: LatestPhotoButtonProps) 
   if (isSaving) {
     return (
       <View className="size-12 items-center justify-center rounded-field bg-surface">
-        <ActivityIndicator aria-label={t('capture.saving')} color={spinnerColor} />
+        <ActivityIndicator accessible accessibilityLabel={t('capture.saving')} color={spinnerColor} />
       </View>
     );
   }

@@ -1,7 +1,7 @@
 import type { CameraView } from 'expo-camera';
 import type { RefObject } from 'react';
 import type { CameraPermission } from '@/lib/photos/photo-services';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useAccountPhotos } from '@/lib/photos/account-photos-context';
 import { useForegroundEffect } from './use-foreground-effect';
 
@@ -20,6 +20,15 @@ export function useCamera(cameraRef: RefObject<CameraView | null>) {
 
   // Returning from Settings with access granted opens the camera.
   useForegroundEffect(() => access.getPermission().then(setPermission));
+
+  // Android also reports an expired "Only this time" grant as denied, and prompts again. After a final denial no prompt appears.
+  useEffect(() => {
+    void access.getPermission().then(async (initialPermission) => {
+      if (initialPermission === 'denied') {
+        setPermission(await access.requestPermission());
+      }
+    });
+  }, [access]);
 
   const obstacleActions: Record<CameraObstacle, () => void> = {
     undetermined: () => void access.requestPermission().then(setPermission),
