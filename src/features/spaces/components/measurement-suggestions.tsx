@@ -16,7 +16,8 @@ type MeasurementSuggestionsProps = { space: Space; onChange: (changes: SpaceChan
 export function MeasurementSuggestions({ space, onChange }: MeasurementSuggestionsProps) {
   const { t } = useTranslation('spaces');
   const { data } = useStoreQuery({ queryKey: spaceKeys.measurementSources(space), tables: [spaces], read: reader => findMeasurementSources(reader, space) });
-  const { ceilingHeight = null, heightUnit = space.heightUnit } = data?.ceilingSource ?? {};
+  const ceilingHeight = data?.ceilingSource?.ceilingHeight ?? null;
+  const heightUnit = data?.ceilingSource?.heightUnit ?? space.heightUnit;
   const colorTempK = data?.colorTempSource?.colorTempK ?? null;
   const hasCeilingSuggestion = space.ceilingHeight === null && ceilingHeight !== null;
   const hasColorTempSuggestion = space.colorTempK === null && colorTempK !== null;
