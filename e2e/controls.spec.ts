@@ -3,7 +3,7 @@ import { clickButtons, clickRadios } from './harness/click-controls';
 import { openSpace } from './harness/open-space';
 import { expect, test } from './harness/test';
 
-test('check 11: a proposed occupancy sensor is listed under Proposed and leaves the kW unchanged', async ({ page, account, device }) => {
+test('acceptance check 11: a proposed occupancy sensor is listed under Proposed and leaves the kW unchanged', async ({ page, account, device }) => {
   await account.seed(async (store) => {
     const { space } = await seedAuditWithSpace(store);
     for (const quantity of [4, 6, 10]) {

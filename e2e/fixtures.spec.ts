@@ -21,7 +21,7 @@ test.describe('in an empty space', () => {
     await openSpace(page);
   });
 
-  test('check 2: clearing the watts disables the button, which reads "Enter watts"', async ({ page }) => {
+  test('acceptance check 2: clearing the watts disables the button, which reads "Enter watts"', async ({ page }) => {
     await chooseTroffer(page);
 
     await page.getByLabel('Watts', { exact: true }).clear();
@@ -29,7 +29,7 @@ test.describe('in an empty space', () => {
     await expect(page.getByRole('button', { name: 'Enter watts' })).toBeDisabled();
   });
 
-  test('check 3: twelve 32 W troffers and a cancelled sheet leave one line of 0.38 kW', async ({ page }) => {
+  test('acceptance check 3: twelve 32 W troffers and a cancelled sheet leave one line of 0.38 kW', async ({ page }) => {
     await chooseTroffer(page);
     await page.getByLabel('Watts', { exact: true }).fill('32');
     await clickButtons(page, '+10', '+1', '+1', 'Add');
@@ -41,7 +41,7 @@ test.describe('in an empty space', () => {
     await expect(getCards(page)).toHaveCount(1);
   });
 
-  test('check 4: Undo removes the line and leaves nothing pending', async ({ page, device }) => {
+  test('acceptance check 4: Undo removes the line and leaves nothing pending', async ({ page, device }) => {
     // Offline, an outbox item that Undo left behind would keep the badge at Pending.
     await device.goOffline();
     await chooseTroffer(page);
@@ -55,7 +55,7 @@ test.describe('in an empty space', () => {
     await expect(page.getByText('Synced', { exact: true }).filter({ visible: true })).toBeVisible();
   });
 
-  test('check 5: Add again prefills the type and puts the cursor in the empty quantity', async ({ page }) => {
+  test('acceptance check 5: Add again prefills the type and puts the cursor in the empty quantity', async ({ page }) => {
     await chooseTroffer(page);
 
     await clickButtons(page, '+5', 'Add', 'Add again');

@@ -11,16 +11,24 @@ async function serveFromOutsideBrowser(route: Route): Promise<void> {
 /** One installation of the app: a browser context with its own storage and network state. */
 export function createDevice(page: Page, account: TestAccount, previewUrl: string) {
   const context = page.context();
+
+  async function submitSignIn() {
+    await page.goto(previewUrl);
+    await page.getByLabel('Email', { exact: true }).fill(account.email);
+    await page.getByLabel('Password', { exact: true }).fill(account.password);
+    await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+    await expect(page.getByRole('heading', { name: 'Audits', exact: true })).toBeVisible();
+  }
+
   return {
     page,
-
     /** Opens the app, signs in and waits for the audit list. */
+    submitSignIn,
+
+    /** Like `submitSignIn`, and then waits until the account's records have arrived. */
     async signIn() {
-      await page.goto(previewUrl);
-      await page.getByLabel('Email', { exact: true }).fill(account.email);
-      await page.getByLabel('Password', { exact: true }).fill(account.password);
-      await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-      await expect(page.getByRole('heading', { name: 'Audits', exact: true })).toBeVisible();
+      await submitSignIn();
+      await expect(page.getByText(/^(No audits yet|Synced)$/).first()).toBeVisible();
     },
 
     async goOffline() {

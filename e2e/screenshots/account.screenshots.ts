@@ -69,7 +69,7 @@ test('sync status', async ({ page, account, device, captureScreen }) => {
 
 test('first download', async ({ page, device, captureScreen }) => {
   await page.route(FIRESTORE_REQUESTS, () => {});
-  await device.signIn();
+  await device.submitSignIn();
   await captureScreen('first-download');
   await device.goOffline();
   await captureScreen('first-download-offline');
