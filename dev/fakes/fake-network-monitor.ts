@@ -1,7 +1,7 @@
 import type { NetworkMonitor } from '@/lib/services/network-monitor';
 import { createStore } from 'zustand/vanilla';
 
-export type FakeNetworkMonitor = NetworkMonitor & { setOnline: (isOnline: boolean) => void };
+type FakeNetworkMonitor = NetworkMonitor & { setOnline: (isOnline: boolean) => void };
 
 export function createFakeNetworkMonitor(isInitiallyOnline = true): FakeNetworkMonitor {
   const store = createStore(() => isInitiallyOnline);

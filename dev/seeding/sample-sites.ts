@@ -5,7 +5,7 @@ import { range } from 'es-toolkit';
 
 export type SampleLine = FixtureTypeFields & Partial<NewRecord<'fixtureLine'>> & { photos?: PhotoCategory[] };
 export type SampleSpace = Partial<NewRecord<'space'>> & { lines?: SampleLine[]; controls?: Partial<NewRecord<'control'>>[]; photos?: PhotoCategory[] };
-export type SampleSite = Partial<NewRecord<'audit'>> & { floors: Record<string, SampleSpace[]> };
+type SampleSite = Partial<NewRecord<'audit'>> & { floors: Record<string, SampleSpace[]> };
 
 const TROFFER_2_LAMP = { technology: 't8', style: 'troffer', size: '2×4 32 W', lampsPerFixture: 2 } as const;
 const TROFFER_3_LAMP = { ...TROFFER_2_LAMP, lampsPerFixture: 3 } as const;

@@ -12,7 +12,6 @@ export const PHOTO_CATEGORIES = ['fixture', 'nameplate', 'ballast', 'ceiling'] a
 export const UPLOAD_STATES = ['local', 'uploading', 'uploaded', 'error'] as const;
 
 export type BuildingType = (typeof BUILDING_TYPES)[number];
-export type AuditStatus = (typeof AUDIT_STATUSES)[number];
 export type AreaUnit = (typeof AREA_UNITS)[number];
 export type HeightUnit = (typeof HEIGHT_UNITS)[number];
 export type LightUnit = (typeof LIGHT_UNITS)[number];

@@ -7,7 +7,7 @@ import { readCachedAccount, writeCachedAccount } from '@/lib/session/cached-acco
 
 export const SIGN_IN_TIMEOUT_MS = 15_000;
 
-export type Session = {
+type Session = {
   account: Account | null;
   /** True when Auth no longer holds `account`. Editing continues, and sync waits for a new sign-in. */
   isExpired: boolean;

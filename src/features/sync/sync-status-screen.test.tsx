@@ -95,7 +95,7 @@ describe('the first download', () => {
     let pageCount = 0;
     const stallSecondPage = (request, execute) => request.type === 'readPage' && ++pageCount > 1 ? new Promise(() => {}) : Promise.resolve(execute());
     await renderApp({ server, prepare: services => services.remoteStore.setInterceptor(stallSecondPage) });
-    expect(await screen.findByText('Downloading')).toBeOnTheScreen();
+    expect(await screen.findByText('Syncing')).toBeOnTheScreen();
   });
 
   it('says that it waits for a connection', async () => {

@@ -1,5 +1,6 @@
 import type { SyncOverview } from '@/lib/database/repositories/sync-status-repository';
 import type { CycleFailure, SyncActivity } from '@/lib/sync/sync-activity';
+import { getSyncBadge } from '@/domain/sync-badge';
 
 export type SyncStatus
   = | { kind: 'uploading' | 'uploadingPhotos'; uploadedCount: number; totalCount: number }
@@ -33,8 +34,5 @@ export function getSyncStatus({ isOnline, isExpired, activity: { progress, failu
   if (failure !== null && failure !== 'offline' && failure !== 'signed_out') {
     return { kind: failure };
   }
-  if (overview.errorCount > 0) {
-    return { kind: 'error' };
-  }
-  return { kind: overview.pendingCount > 0 ? 'pending' : 'synced' };
+  return { kind: getSyncBadge(overview).state };
 }

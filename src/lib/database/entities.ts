@@ -6,9 +6,9 @@ import { audits, controls, fixtureLines, floors, photos, spaces } from './record
 
 export type RecordTable = SQLiteTable & Record<'id' | 'updatedAt' | 'deleted', SQLiteColumn>;
 
-export type ParentLink = { entity: EntityName; column: SQLiteColumn };
+type ParentLink = { entity: EntityName; column: SQLiteColumn };
 
-export type EntityDescriptor = {
+type EntityDescriptor = {
   /** The table's name is also the name of the Firestore collection. */
   table: RecordTable;
   /** Validates the synced fields and strips all others. */

@@ -1,12 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
+import { subscribeToForeground } from '@/lib/subscribe-to-foreground';
 
 /** Runs `effect` on mount, and each time the app returns to the foreground. */
 export function useForegroundEffect(effect: () => unknown): void {
   const runEffect = useEffectEvent(effect);
   useEffect(() => {
     runEffect();
-    const subscription = AppState.addEventListener('change', state => state === 'active' && runEffect());
-    return () => subscription.remove();
+    return subscribeToForeground(() => runEffect());
   }, []);
 }

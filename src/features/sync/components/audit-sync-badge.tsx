@@ -1,7 +1,7 @@
 import { useAuditSyncBadge } from '@/features/sync/hooks/use-sync-queries';
-import { SyncBadge } from './sync-badge';
+import { SyncStateBadge } from './sync-state-badge';
 
 export function AuditSyncBadge({ auditId }: { auditId: string }) {
   const { data } = useAuditSyncBadge(auditId);
-  return data === undefined ? null : <SyncBadge pendingCount={data.pendingCount} errorCount={Number(data.state === 'error')} />;
+  return data === undefined ? null : <SyncStateBadge {...data} />;
 }

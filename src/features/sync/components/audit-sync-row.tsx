@@ -1,7 +1,8 @@
 import type { PendingAudit } from '@/lib/database/repositories/sync-status-repository';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/list-row';
-import { SyncBadge } from './sync-badge';
+import { getSyncBadge } from '@/domain/sync-badge';
+import { SyncStateBadge } from './sync-state-badge';
 
 export function AuditSyncRow({ audit }: { audit: PendingAudit }) {
   const { t } = useTranslation(['sync', 'common']);
@@ -24,7 +25,7 @@ export function AuditSyncRow({ audit }: { audit: PendingAudit }) {
       className="py-3.5"
       title={audit.siteName ?? t('deletedAudit')}
       subtitle={getWaitingText()}
-      trailing={<SyncBadge pendingCount={changeCount + photoCount} errorCount={audit.errorCount} />}
+      trailing={<SyncStateBadge {...getSyncBadge({ pendingCount: changeCount + photoCount, errorCount: audit.errorCount })} />}
     />
   );
 }

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { retryAccountSync, useAccountRuntime } from '@/lib/session/account-runtime';
 import { MAX_ATTEMPTS } from '@/lib/sync/retry-policy';
-import { SyncBadge } from './sync-badge';
+import { SyncStateBadge } from './sync-state-badge';
 
 export function SyncProblemCard({ problem }: { problem: SyncProblem }) {
   const { t } = useTranslation(['sync', 'common']);
@@ -19,7 +19,7 @@ export function SyncProblemCard({ problem }: { problem: SyncProblem }) {
         className="min-h-0 p-0"
         title={problem.siteName ?? t(problem.reason === 'skipped' ? 'unknownAudit' : 'deletedAudit')}
         subtitle={problem.itemCount > 1 ? t('moreItems', { first: firstItem, count: problem.itemCount - 1 }) : firstItem}
-        trailing={<SyncBadge pendingCount={problem.itemCount} errorCount={problem.itemCount} />}
+        trailing={<SyncStateBadge state="error" pendingCount={problem.itemCount} />}
       />
       <Banner tone="danger" message={t(`failures.${problem.reason}`, { count: MAX_ATTEMPTS })} />
       <Button variant="secondary" size="small" icon="refresh" label={t('common:retry')} onPress={() => retryAccountSync(runtime)} />

@@ -1,8 +1,8 @@
 import type { AccountRuntime } from '@/lib/session/account-runtime';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useAppServices } from '@/lib/services/app-services';
 import { syncAccount } from '@/lib/session/account-runtime';
+import { subscribeToForeground } from '@/lib/subscribe-to-foreground';
 import { useSession } from '@/stores/session-store';
 
 /** Runs both sync workers while the session is valid. Starting them again after a sign-in syncs at once. */
@@ -20,13 +20,9 @@ export function useSyncTriggers(runtime: AccountRuntime): void {
     }
     runtime.syncEngine.start();
     runtime.photos.transfer.start();
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') {
-        void syncAccount(runtime);
-      }
-    });
+    const unsubscribe = subscribeToForeground(() => syncAccount(runtime));
     return () => {
-      subscription.remove();
+      unsubscribe();
       void runtime.syncEngine.stop();
       void runtime.photos.transfer.stop();
     };

@@ -1,15 +1,15 @@
 import type { SQL } from 'drizzle-orm';
 import type { EntityName } from '@/domain/records';
+import type { SyncBadge } from '@/domain/sync-badge';
 import type { Reader } from '@/lib/database/database';
 import type { FailureCause } from '@/lib/database/sync-tables';
 import { and, count, eq, gte, isNotNull, sql } from 'drizzle-orm';
+import { getSyncBadge } from '@/domain/sync-badge';
 import { matchItemsAwaitingUpload } from '@/lib/database/outbox';
 import { audits, controls, fixtureLines, floors, photos, spaces } from '@/lib/database/record-tables';
 import { outboxItems, skippedDocuments } from '@/lib/database/sync-tables';
 import { MAX_ATTEMPTS } from '@/lib/sync/retry-policy';
 import { getSyncState } from '@/lib/sync/sync-state';
-
-export type AuditSyncBadge = { state: 'synced' | 'pending' | 'error'; pendingCount: number };
 
 export type PendingAudit = {
   auditId: string;
@@ -51,12 +51,8 @@ async function countItems(reader: Reader, where?: SQL) {
 }
 
 /** Reads `outboxItems`. */
-export async function getAuditSyncBadge(reader: Reader, auditId: string): Promise<AuditSyncBadge> {
-  const { pendingCount, errorCount } = await countItems(reader, eq(outboxItems.auditId, auditId));
-  if (errorCount > 0) {
-    return { state: 'error', pendingCount };
-  }
-  return { state: pendingCount > 0 ? 'pending' : 'synced', pendingCount };
+export async function getAuditSyncBadge(reader: Reader, auditId: string): Promise<SyncBadge> {
+  return getSyncBadge(await countItems(reader, eq(outboxItems.auditId, auditId)));
 }
 
 /** Reads `outboxItems` and `syncState`. */
