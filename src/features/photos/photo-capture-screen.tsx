@@ -17,6 +17,7 @@ import { MediaNotice } from './components/media-notice';
 import { Viewfinder } from './components/viewfinder';
 import { getParentLabel } from './get-parent-label';
 import { useCamera } from './hooks/use-camera';
+import { useDeferredExit } from './hooks/use-deferred-exit';
 import { usePhotoSaving } from './hooks/use-photo-saving';
 import { usePhotoParent } from './hooks/use-photos';
 
@@ -35,6 +36,8 @@ export function PhotoCaptureScreen({ navigation, route: { params: target } }: Sc
   const { obstacle, ...camera } = useCamera(cameraRef);
   const { isSaving, saveFromSource, saveFromLibrary } = usePhotoSaving({ ...target, category });
   const parent = usePhotoParent(target).data;
+  // Unmounting the camera would abort the capture.
+  useDeferredExit(camera.isCapturing);
   useMissingRecordExit({ isMissing: parent === null, message: t(isForSpace ? 'capture.spaceDeleted' : 'capture.fixtureDeleted'), onExit: navigation.goBack });
 
   return (

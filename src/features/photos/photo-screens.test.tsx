@@ -97,6 +97,19 @@ describe('the camera', () => {
     expect(await listSpacePhotos()).toMatchObject([{ fixtureLineId: null }]);
   });
 
+  it('stays mounted after Back until the running capture has finished', async () => {
+    const { pressButtons, files, listSpacePhotos } = await renderLines();
+    const finishCapture = jest.fn<void, [{ uri: string }]>();
+    cameraHardware.takePictureAsync.mockImplementation(() => new Promise(resolve => finishCapture.mockImplementation(resolve)));
+
+    await pressButtons(LINE_CAMERA, 'Take photo', 'Back');
+    expect(cameraHardware.props).not.toBeNull();
+    await act(async () => finishCapture({ uri: files.writeTemporaryFile(createFakeJpeg()) }));
+
+    await waitFor(() => expect(cameraHardware.props).toBeNull());
+    await waitFor(async () => expect(await listSpacePhotos()).toHaveLength(1));
+  });
+
   it('switches the torch on', async () => {
     const { pressButtons, user } = await renderLines();
     await pressButtons(LINE_CAMERA);
