@@ -73,6 +73,16 @@ export default antfu(
     rules: {
       'no-restricted-globals': ['error', '__DEV__', 'document', 'localStorage', 'navigator', 'window'],
       'no-restricted-properties': ['error', ...['toReversed', 'toSorted', 'toSpliced'].map(property => ({ property, message: 'Hermes lacks this method.' }))],
+      'no-restricted-syntax': [
+        'error',
+        'TSEnumDeclaration[const=true]',
+        'TSExportAssignment',
+        { selector: 'JSXAttribute[name.name="aria-live"]', message: 'iOS has no live regions. Use AlertText.' },
+        {
+          selector: 'JSXOpeningElement[name.name=/^(ActivityIndicator|Switch|.*ScrollView)$/] > JSXAttribute[name.name="aria-label"]',
+          message: 'React Native ignores aria-label on this component. Use accessibilityLabel.',
+        },
+      ],
     },
   },
   ...LAYER_LEVELS.flat().map(layer => restrictImports(layer, [...getLayerRestrictions(layer), firebaseImports])),
