@@ -5,7 +5,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { INTER_FONTS } from '@/components/ui/fonts';
+import { APP_FONTS } from '@/components/ui/fonts';
 import { i18n } from '@/lib/i18n/i18n';
 import { AppServicesContext } from '@/lib/services/app-services';
 import { RecoveryScreen } from './recovery-screen';
@@ -13,7 +13,7 @@ import { SessionRoot } from './session-root';
 import '@/global.css';
 
 export function App({ services }: { services: AppServices }) {
-  const [hasLoadedFonts, fontError] = useFonts(INTER_FONTS);
+  const [hasLoadedFonts, fontError] = useFonts(APP_FONTS);
   if (!hasLoadedFonts && fontError === null) {
     return null;
   }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MAX_COMPACT_FONT_SCALE } from '@/components/ui/fonts';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 
@@ -20,8 +21,8 @@ export function ScreenHeader({ title, subtitle, isLarge = false, onBack, leading
       {onBack !== undefined && <IconButton icon="arrow-left" label={t('back')} onPress={onBack} />}
       {leading}
       <View className="flex-1">
-        <Text variant={isLarge ? 'largeTitle' : 'title'} role="heading" numberOfLines={1} ellipsizeMode="middle" maxFontSizeMultiplier={1.4}>{title}</Text>
-        {subtitle !== undefined && <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.4}>{subtitle}</Text>}
+        <Text variant={isLarge ? 'largeTitle' : 'title'} role="heading" numberOfLines={1} ellipsizeMode="middle" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>{title}</Text>
+        {subtitle !== undefined && <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>{subtitle}</Text>}
       </View>
       {trailing}
     </View>

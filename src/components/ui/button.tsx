@@ -2,6 +2,7 @@ import type { IconSource } from './icon';
 import type { ColorToken } from './use-theme-color';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { tv } from 'tailwind-variants';
+import { MAX_COMPACT_FONT_SCALE } from './fonts';
 import { Icon } from './icon';
 import { Text } from './text';
 import { useThemeColor } from './use-theme-color';
@@ -58,7 +59,7 @@ export function Button({ label, onPress, icon, variant = 'primary', size = 'larg
     <Pressable role="button" aria-busy={isLoading} disabled={isDisabled || isLoading} onPress={() => onPress()} className={container({ className })} {...props}>
       {isLoading && <ActivityIndicator aria-hidden color={spinnerColor} />}
       {!isLoading && icon !== undefined && <Icon icon={icon} size={size === 'large' ? 22 : 20} color={ICON_COLORS[appearance]} />}
-      <Text className={text()}>{label}</Text>
+      <Text maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className={text()}>{label}</Text>
     </Pressable>
   );
 }

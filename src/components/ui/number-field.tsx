@@ -3,6 +3,7 @@ import type { NumberRange } from '@/domain/limits';
 import { useState } from 'react';
 import { formatNumberInput } from '@/lib/i18n/format-number';
 import { getRangeMessage, parseNumberInput } from '@/lib/i18n/number-input';
+import { MAX_COMPACT_FONT_SCALE } from './fonts';
 import { Text } from './text';
 import { TextField } from './text-field';
 
@@ -29,7 +30,7 @@ export function NumberField({ value, onChangeText, range, rangeMessage, suffix, 
       autoComplete="off"
       selectTextOnFocus
       error={hasRangeError ? rangeMessage ?? getRangeMessage(range) : error}
-      trailing={suffix !== undefined && <Text variant="label" className="pr-3">{suffix}</Text>}
+      trailing={suffix !== undefined && <Text variant="label" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className="pr-3">{suffix}</Text>}
       onFocus={(event) => {
         setIsFocused(true);
         onFocus?.(event);

@@ -1,6 +1,7 @@
 import type { OptionGroupProps } from './option';
 import { Pressable, View } from 'react-native';
 import { tv } from 'tailwind-variants';
+import { MAX_COMPACT_FONT_SCALE } from './fonts';
 import { Text } from './text';
 
 // The segment is the touch target, and fills the track. The visible thumb is inset from it.
@@ -35,7 +36,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange, role 
         return (
           <Pressable key={String(option.value)} {...roleProps} onPress={() => onChange(option.value)} className={segment()}>
             <View className={thumb({ isSelected })}>
-              <Text maxFontSizeMultiplier={1.4} className={text({ isSelected })}>{option.label}</Text>
+              <Text maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className={text({ isSelected })}>{option.label}</Text>
             </View>
           </Pressable>
         );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from './button';
+import { MAX_COMPACT_FONT_SCALE } from './fonts';
 import { useSheetHeaderState } from './sheet-context';
 import { Text } from './text';
 import { useSheet } from './use-sheet';
@@ -15,7 +16,7 @@ export function SheetHeader() {
       <View className="h-1.25 w-10 self-center rounded-full bg-border" />
       {!isHidden && (
         <View className="mt-2 flex-row items-center gap-3 px-4">
-          <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4} className="flex-1">{title}</Text>
+          <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className="flex-1">{title}</Text>
           <Button label={t('cancel')} variant="secondary" size="small" onPress={closeSheet} />
         </View>
       )}

@@ -4,6 +4,7 @@ import { cn } from 'tailwind-variants';
 import { NUMBER_RANGES } from '@/domain/limits';
 import { formatNumber } from '@/lib/i18n/format-number';
 import { confirmCountChange } from './confirm-count-change';
+import { MAX_COMPACT_FONT_SCALE } from './fonts';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
@@ -20,7 +21,7 @@ type StepperProps = {
 export function Stepper({ label, value, onStep, onPressValue, className }: StepperProps) {
   const { t } = useTranslation();
   const valueText = formatNumber(value);
-  const count = <Text variant="count" maxFontSizeMultiplier={1.4} className="min-w-11 px-1 text-center">{valueText}</Text>;
+  const count = <Text variant="count" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className="min-w-11 px-1 text-center">{valueText}</Text>;
 
   function applyStep(step: 1 | -1) {
     if (value + step >= NUMBER_RANGES.quantity.min) {

@@ -3,6 +3,7 @@ import type { SpaceChanges } from '@/lib/database/repositories/space-repository'
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AutoSaveNumberField } from '@/components/ui/auto-save-fields';
+import { MAX_COMPACT_FONT_SCALE } from '@/components/ui/fonts';
 import { Text } from '@/components/ui/text';
 import { NUMBER_RANGES } from '@/domain/limits';
 import { formatNumber } from '@/lib/i18n/format-number';
@@ -19,7 +20,7 @@ export function ScheduleFields({ space, autoFocus, onChange }: ScheduleFieldsPro
       <View accessible role="group" aria-label={t('details.cell', { label: t('details.annualHours'), value: annualHours })} className="flex-1 gap-1.5">
         <Text variant="label">{t('details.annualHours')}</Text>
         <View className="min-h-13 justify-center">
-          {space.annualHours === null ? <Text tone="muted">{annualHours}</Text> : <Text variant="title" className="tabular-nums">{annualHours}</Text>}
+          {space.annualHours === null ? <Text tone="muted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>{annualHours}</Text> : <Text variant="title" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className="tabular-nums">{annualHours}</Text>}
         </View>
       </View>
     </View>

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { useColumnCount } from '@/components/layout/use-column-count';
 import { Card } from '@/components/ui/card';
 import { CollapsibleHeader } from '@/components/ui/collapsible';
+import { MAX_COMPACT_FONT_SCALE } from '@/components/ui/fonts';
 import { Text } from '@/components/ui/text';
 import { formatMeasurement, formatNumber } from '@/lib/i18n/format-number';
 
@@ -39,8 +40,8 @@ export function SpaceDetailsSummary({ space, onExpand }: SpaceDetailsSummaryProp
             onPress={() => onExpand(field)}
             className={columnCount >= cells.length ? 'min-h-11.5 w-[16.6%] pr-1 pb-2 active:opacity-60' : 'min-h-11.5 w-[33.3%] pr-1 pb-2 active:opacity-60'}
           >
-            <Text variant="caption" className="text-[12px] leading-[16px]">{label}</Text>
-            <Text tone={value ? 'default' : 'accent'} className="font-semibold leading-[20px]">{value || t('common:add')}</Text>
+            <Text variant="caption" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className="text-[12px] leading-[16px]">{label}</Text>
+            <Text tone={value ? 'default' : 'accent'} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className="font-semibold leading-[20px]">{value || t('common:add')}</Text>
           </Pressable>
         ))}
       </View>
