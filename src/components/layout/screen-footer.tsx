@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useId, useState } from 'react';
+import { use, useEffect, useId, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cn } from 'tailwind-variants';
 import { useOverlays } from '@/components/ui/overlay-store';
+import { ScreenMarginsContext } from './screen-margins-context';
 
 const MIN_BOTTOM_PADDING = 12;
 
@@ -15,6 +16,7 @@ export function ScreenFooter({ variant = 'bar', className, children }: ScreenFoo
   const footerId = useId();
   const { setFooterHeight } = useOverlays();
   const insets = useSafeAreaInsets();
+  const margins = use(ScreenMarginsContext);
   const isFocused = useIsFocused();
   const [height, setHeight] = useState(0);
 
@@ -32,8 +34,7 @@ export function ScreenFooter({ variant = 'bar', className, children }: ScreenFoo
       className={cn('gap-3 px-4 pt-3', className)}
       style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) }}
     >
-      {/* Wider than the content, so that the bar reaches the window's edges past side insets and a maximum width. */}
-      {variant === 'bar' && <View pointerEvents="none" className="absolute -inset-x-150 inset-y-0 border-t border-border bg-surface" />}
+      {variant === 'bar' && <View pointerEvents="none" className="absolute inset-y-0 border-t border-border bg-surface" style={{ left: -margins.left, right: -margins.right }} />}
       {children}
     </View>
   );

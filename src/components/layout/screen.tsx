@@ -1,23 +1,25 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { tv } from 'tailwind-variants';
 import { Glow } from './glow';
+import { ScreenMarginsContext } from './screen-margins-context';
 
-const contentStyles = tv({
-  base: 'w-full flex-1 self-center',
-  variants: { width: { form: 'max-w-160', content: 'max-w-240', full: '' } },
-});
+const MAX_CONTENT_WIDTHS = { form: 640, content: 960, full: Infinity };
 
-type ScreenProps = { width?: 'form' | 'content' | 'full'; className?: string; children: ReactNode };
+type ScreenProps = { width?: keyof typeof MAX_CONTENT_WIDTHS; children: ReactNode };
 
 /** The background and the top and side insets. `ScreenFooter` or `ScreenScrollView` adds the bottom inset. */
-export function Screen({ width = 'content', className, children }: ScreenProps) {
+export function Screen({ width = 'content', children }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const safeWidth = useWindowDimensions().width - insets.left - insets.right;
+  const centeringMargin = Math.max(0, safeWidth - MAX_CONTENT_WIDTHS[width]) / 2;
+  const margins = { left: insets.left + centeringMargin, right: insets.right + centeringMargin };
   return (
-    <View className="flex-1 overflow-hidden bg-background" style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}>
+    <View className="flex-1 overflow-hidden bg-background">
       <Glow />
-      <View className={contentStyles({ width, className })}>{children}</View>
+      <ScreenMarginsContext value={margins}>
+        <View className="flex-1" style={{ marginTop: insets.top, marginLeft: margins.left, marginRight: margins.right }}>{children}</View>
+      </ScreenMarginsContext>
     </View>
   );
 }
