@@ -1,6 +1,6 @@
 import type { Technology } from './enums';
 import type { FixtureStyle, FixtureTypeFields } from './fixture-type';
-import { uniq } from 'es-toolkit';
+import { groupBy, uniq } from 'es-toolkit';
 import { TECHNOLOGIES } from './enums';
 import { FIXTURE_HOUSINGS } from './fixture-housings';
 import { getFixtureTypeKey, isStandardStyle } from './fixture-type';
@@ -24,6 +24,8 @@ export const FIXTURE_TYPES: FixtureType[] = TECHNOLOGIES.flatMap(technology =>
         return { key, technology, style: style as FixtureStyle, size, lamps, defaultWatts };
       }))));
 
+const TYPES_BY_STYLE: Partial<Record<string, FixtureType[]>> = groupBy(FIXTURE_TYPES, type => `${type.technology}/${type.style}`);
+
 export const COMMON_LAMP_COUNTS = [1, 2, 3, 4];
 
 // The lamp that an auditor assumes for a T8 or T5 housing of that length, unless the size names another.
@@ -42,8 +44,7 @@ export function getListedStyle(technology: Technology, style: string): FixtureSt
 }
 
 function listTypes(technology: Technology, style: string): FixtureType[] {
-  const listedStyle = getListedStyle(technology, style);
-  return FIXTURE_TYPES.filter(type => type.technology === technology && type.style === listedStyle);
+  return TYPES_BY_STYLE[`${technology}/${getListedStyle(technology, style)}`] ?? [];
 }
 
 export function listSizes(technology: Technology, style: string): string[] {
