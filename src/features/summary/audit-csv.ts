@@ -2,7 +2,7 @@ import type { CsvValue } from '@/domain/csv';
 import type { Control, FixtureLine, Space } from '@/domain/records';
 import type { Reader } from '@/lib/database/database';
 import type { SpaceContents } from '@/lib/database/repositories/summary-repository';
-import { round, sumBy } from 'es-toolkit';
+import { memoize, round, sumBy } from 'es-toolkit';
 import { createCsvFileName, formatCsv } from '@/domain/csv';
 import { getSpaceState } from '@/domain/summary';
 import { calculateAnnualKilowattHours, calculateConnectedWatts, convertWattsToKilowatts, getLineAnnualHours, getLineVoltage } from '@/domain/totals';
@@ -23,7 +23,10 @@ const COLUMNS = Object.keys(summaryText.csv.columns) as Column[];
 // Drops floating-point noise, yet keeps the column sums equal to the totals that the app shows.
 const FRACTION_DIGITS = 6;
 
-const t = i18n.getFixedT(null, ['summary', 'common']);
+// A large audit repeats a few labels 100,000 times, and translating each one would take most of the export's time.
+const t = memoize(i18n.getFixedT(null, ['summary', 'common']));
+const getTechnologyCell = memoize(getTechnologyLabel);
+const getStyleCell = memoize(getStyleLabel);
 
 function getUnitCell(value: number | null, unit: Space['areaUnit' | 'heightUnit' | 'lightUnit']): CsvValue {
   return value === null ? null : t(`common:units.${unit}`);
@@ -54,8 +57,8 @@ function getLineCells(line: FixtureLine, space: Space): Cells {
   const annualHours = getLineAnnualHours(line, space);
   return {
     rowType: t('csv.rowTypes.fixture'),
-    technology: getTechnologyLabel(line.technology),
-    style: getStyleLabel(line.style),
+    technology: getTechnologyCell(line.technology),
+    style: getStyleCell(line.style),
     size: line.size,
     lamps: line.lampsPerFixture,
     watts: line.wattsPerFixture,
