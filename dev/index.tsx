@@ -7,6 +7,7 @@ import { defineBackgroundSyncTask } from '@/lib/services/background-sync-task';
 import { createPhoneServices } from '@/lib/services/phone-services';
 import { runBackgroundSync } from '@/lib/session/run-background-sync';
 import { connectEmulators } from './connect-emulators';
+import { keepLayoutOfCoveredScreens } from './covered-screens';
 import { getDevSettings } from './dev-settings';
 import { createPreviewServices } from './preview-services';
 
@@ -17,6 +18,7 @@ connectEmulators(firebaseClients, settings);
 const phoneServices = createPhoneServices(firebaseClients, settings);
 
 if (isBrowser) {
+  keepLayoutOfCoveredScreens();
   startApp(createPreviewServices(phoneServices, settings.photoStoreUrl));
 }
 else {
