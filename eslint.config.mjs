@@ -61,6 +61,8 @@ export default antfu(
     rules: {
       'ts/consistent-type-definitions': ['error', 'type'],
       'ts/no-explicit-any': 'error',
+      // Reports the syntax for which React Compiler would silently skip a component.
+      'react-hooks/todo': 'error',
     },
   },
   {
