@@ -43,7 +43,7 @@ export function markPhotosUploaded({ database }: RecordStore): Promise<unknown> 
     .where(and(isNull(photos.remotePath), eq(photos.deleted, false))));
 }
 
-type TestDeviceOptions = { ownerId?: string; createId?: () => string };
+type TestDeviceOptions = { ownerId?: string } & Partial<Pick<RecordStore, 'createId' | 'database'>>;
 
 /** The real engine on real SQLite, with a fake clock, scheduler, network, session and connection to `server`. */
 export async function createTestDevice(server: FakeRemoteServer, { ownerId = TEST_OWNER_ID, ...storeOverrides }: TestDeviceOptions = {}) {
