@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryState } from '@/components/ui/query-state';
+import { AuditDownloadBanner } from '@/features/sync/components/audit-download-banner';
 import { SummaryList } from './components/summary-list';
 import { useAuditStatus } from './hooks/use-audit-status';
 import { useAuditSummary } from './hooks/use-audit-summary';
@@ -30,6 +31,7 @@ export function AuditSummaryScreen({ navigation, route }: ScreenProps<'AuditSumm
         onBack={navigation.goBack}
         trailing={<IconButton icon="export-variant" label={t('share')} isDisabled={shareMutation.isPending} onPress={() => shareMutation.mutate(auditId)} />}
       />
+      <AuditDownloadBanner auditId={auditId} className="mx-4 mb-3" />
       <View className="flex-1">
         <QueryState query={summaryQuery}>
           {summary => summary.spaceCount === 0

@@ -89,13 +89,31 @@ describe('the first download', () => {
     expect(screen.queryByText('No audits yet')).not.toBeOnTheScreen();
   });
 
-  it('does not call a partly downloaded audit synced', async () => {
+  async function renderPartlyDownloadedAudit() {
     const { server } = await createSyncedDevices();
     server.restoreBackup(TEST_LOGIN.uid, server.createBackup(TEST_OWNER_ID));
     let pageCount = 0;
     const stallSecondPage = (request, execute) => request.type === 'readPage' && ++pageCount > 1 ? new Promise(() => {}) : Promise.resolve(execute());
-    await renderApp({ server, prepare: services => services.remoteStore.setInterceptor(stallSecondPage) });
+    return renderApp({ server, prepare: services => services.remoteStore.setInterceptor(stallSecondPage) });
+  }
+
+  it('does not call a partly downloaded audit synced', async () => {
+    await renderPartlyDownloadedAudit();
     expect(await screen.findByText('Syncing')).toBeOnTheScreen();
+  });
+
+  it('says that the floors of a partly downloaded audit have not arrived', async () => {
+    const { user } = await renderPartlyDownloadedAudit();
+    await user.press(await screen.findByText('Riverside Middle School'));
+    expect(await screen.findByText('Getting the floors')).toBeOnTheScreen();
+    expect(screen.getByText(/hasn’t finished downloading/)).toBeOnTheScreen();
+  });
+
+  it('does not apply to an audit that was created on this device', async () => {
+    const { user } = await renderApp({ seed: seedAudit, isOnline: false });
+    await user.press(await screen.findByText('Riverside Middle School'));
+    expect(await screen.findByText('No floors yet')).toBeOnTheScreen();
+    expect(screen.queryByText(/hasn’t finished downloading/)).not.toBeOnTheScreen();
   });
 
   it('says that it waits for a connection', async () => {

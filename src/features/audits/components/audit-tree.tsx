@@ -17,6 +17,7 @@ import { useSpaceMenu } from '@/features/audits/hooks/use-space-menu';
 import { useSpacePosition } from '@/features/audits/hooks/use-tree-queries';
 import { useTreeRows } from '@/features/audits/hooks/use-tree-rows';
 import { getAddSpaceRowKey, getSpaceRowKey } from '@/features/audits/tree-rows';
+import { NoFloorsState } from './no-floors-state';
 import { TreeFloorRow } from './tree-floor-row';
 import { TreeFooter } from './tree-footer';
 import { TreeHeader } from './tree-header';
@@ -76,7 +77,7 @@ export function AuditTree({ audit, floors, selection }: { audit: Audit; floors: 
         keyboardDismissMode="on-drag"
         ListHeaderComponent={<TreeHeader auditId={audit.id} searchField={isSearchable && <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('tree.search')} />} />}
         ListEmptyComponent={floors.length === 0
-          ? <EmptyState icon="layers-outline" title={t('tree.emptyTitle')} message={t('tree.emptyMessage')} />
+          ? <NoFloorsState auditId={audit.id} />
           : <EmptyState icon="magnify" title={t('tree.noMatchTitle')} message={t('tree.noMatchMessage', { searchText: searchText.trim() })} />}
         renderItem={({ item: row }) => <CardSegment isFirst={row.isFirst} isLast={row.isLast}>{renderCardRow(row)}</CardSegment>}
       />

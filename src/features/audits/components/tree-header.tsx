@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { SectionLabel } from '@/components/ui/section-label';
 import { useAuditTotals } from '@/features/audits/hooks/use-audit-queries';
 import { LoadTotalsCard } from '@/features/summary/components/load-totals-card';
+import { AuditDownloadBanner } from '@/features/sync/components/audit-download-banner';
 import { AuditSyncBadge } from '@/features/sync/components/audit-sync-badge';
 import { formatNumber } from '@/lib/i18n/format-number';
 import { useStackNavigation } from '@/lib/navigation/routes';
@@ -26,6 +27,7 @@ export function TreeHeader({ auditId, searchField }: { auditId: string; searchFi
   const { t } = useTranslation('audits');
   return (
     <View className="gap-3 px-4 pb-3">
+      <AuditDownloadBanner auditId={auditId} />
       <AuditTotals auditId={auditId} />
       <SectionLabel label={t('tree.title')} trailing={<AuditSyncBadge auditId={auditId} />} className="min-h-6.5 pl-1" />
       {searchField}

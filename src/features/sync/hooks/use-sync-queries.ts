@@ -4,6 +4,7 @@ import { listAudits } from '@/lib/database/repositories/audit-repository';
 import {
   getAuditSyncBadge,
   getSyncOverview,
+  isAuditDownloading,
   listFailedItems,
   listPendingAudits,
   listSkippedDocuments,
@@ -18,6 +19,7 @@ const syncKeys = {
   overview: ['sync', 'overview'],
   rows: ['sync', 'rows'],
   badge: (auditId: string) => ['sync', 'badge', auditId],
+  auditDownload: (auditId: string) => ['sync', 'auditDownload', auditId],
 };
 
 export function useSyncOverview() {
@@ -26,6 +28,10 @@ export function useSyncOverview() {
 
 export function useAuditSyncBadge(auditId: string) {
   return useStoreQuery({ queryKey: syncKeys.badge(auditId), tables: [outboxItems], read: reader => getAuditSyncBadge(reader, auditId) });
+}
+
+export function useIsAuditDownloading(auditId: string) {
+  return useStoreQuery({ queryKey: syncKeys.auditDownload(auditId), tables: [outboxItems, syncState], read: reader => isAuditDownloading(reader, auditId) });
 }
 
 export function useSyncRows() {

@@ -61,6 +61,15 @@ export async function getSyncOverview(reader: Reader): Promise<SyncOverview> {
   return { ...await countItems(reader), lastSuccessAt, hasCompletedFirstDownload: hasCompletedFirstPull };
 }
 
+/**
+ * Reads `outboxItems` and `syncState`. True if the audit arrived in a first pull that has not finished, so its other
+ * records may be missing. No push precedes the first complete pull, so an audit created on this device is still unsent.
+ */
+export async function isAuditDownloading(reader: Reader, auditId: string): Promise<boolean> {
+  const { hasCompletedFirstPull } = await getSyncState(reader);
+  return !hasCompletedFirstPull && await reader.$count(outboxItems, and(eq(outboxItems.recordId, auditId), eq(outboxItems.isUnsent, true))) === 0;
+}
+
 /** Reads `outboxItems` and `audits`. Ordered by site name. */
 export async function listPendingAudits(reader: Reader): Promise<PendingAudit[]> {
   const isLivePhoto = sql`(${outboxItems.entity} = 'photo' and ${outboxItems.op} = 'upsert')`;
