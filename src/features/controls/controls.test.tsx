@@ -47,6 +47,18 @@ describe('the Controls tab', () => {
     await waitForStoredControls([{ kind: 'existing', controlType: 'switch', quantity: 1, note: null }]);
   });
 
+  it('adds one switch without the sheet, also for a double tap', async () => {
+    const { waitForStoredControls } = await renderControls();
+    const addSwitchButton = await screen.findByRole('button', { name: 'Add 1 switch' });
+
+    fireEvent.press(addSwitchButton);
+    fireEvent.press(addSwitchButton);
+
+    await screen.findByRole('button', { name: 'Increase Switch, Existing' });
+    await waitForStoredControls([{ kind: 'existing', controlType: 'switch', quantity: 1 }]);
+    expect(screen.queryByRole('button', { name: 'Add 1 switch' })).not.toBeOnTheScreen();
+  });
+
   it('edits the kind, type, count and note', async () => {
     const { pressButtons, pressRadios, replaceText, waitForStoredControls } = await renderControls({ note: 'By each door' });
 

@@ -10,10 +10,12 @@ import { QueryState } from '@/components/ui/query-state';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Text } from '@/components/ui/text';
 import { useSheet } from '@/components/ui/use-sheet';
+import { hasExistingSwitch } from '@/domain/controls';
 import { CONTROL_KINDS } from '@/domain/enums';
 import { getControlKindLabel } from '@/features/controls/control-labels';
 import { useControls } from '@/features/controls/hooks/use-controls';
 import { AddControlSheet } from './add-control-sheet';
+import { AddSwitchRow } from './add-switch-row';
 import { ControlRow } from './control-row';
 
 type ControlSectionProps = { spaceId: string; kind: ControlKind; controls: Control[]; isColumn: boolean };
@@ -26,6 +28,7 @@ function ControlSection({ spaceId, kind, controls, isColumn }: ControlSectionPro
       <SectionLabel label={getControlKindLabel(kind)} className="px-1" />
       <RowCard>
         {controls.filter(control => control.kind === kind).map(control => <ControlRow key={control.id} control={control} />)}
+        {kind === 'existing' && !hasExistingSwitch(controls) && <AddSwitchRow spaceId={spaceId} />}
         <AddRow label={t(`add.${kind}`)} onPress={() => openSheet(<AddControlSheet spaceId={spaceId} kind={kind} />)} />
       </RowCard>
     </View>
