@@ -115,10 +115,17 @@ describe('same as', () => {
 
   it('copies the fixtures and controls with one tap', async () => {
     const { user } = await openEmptySpaceAfterClassroom();
-    expect(await findSourceRow()).toHaveTextContent(/20 × T8 2×4 · 2L/);
+    expect(await findSourceRow()).toHaveTextContent(/20 × T8 2×4 · 2L, 2 × Switch/);
     await user.press(await findSourceRow());
     expect(await screen.findByText('Floor 1 · 20 fixtures · 1.18 kW')).toBeOnTheScreen();
     expect(screen.getByRole('tab', { name: 'Controls 1' })).toBeOnTheScreen();
+  });
+
+  it('does not list the controls of the source when the space has its own', async () => {
+    const { store, readFollowingSpace } = await openEmptySpaceAfterClassroom();
+    await seedControl(store, await readFollowingSpace(), { controlType: 'dimmer' });
+    await screen.findByRole('tab', { name: 'Controls 1' });
+    expect(await findSourceRow()).not.toHaveTextContent(/Switch/);
   });
 
   it('empties the space again on Undo', async () => {
@@ -144,9 +151,9 @@ describe('space menu', () => {
     const { user, reader, chooseMenuItem } = await openClassroom();
     await chooseMenuItem('Duplicate');
     await user.press(screen.getByRole('radio', { name: '3' }));
-    await screen.findByText('Adds Classroom 102 to Classroom 104');
+    await screen.findByText('Adds Classroom 102 through Classroom 104');
     await user.press(getButton('Make 3 copies'));
-    await screen.findByText('Added Classroom 102 to Classroom 104');
+    await screen.findByText('Added Classroom 102 through Classroom 104');
     expect(await reader.$count(spaces)).toBe(4);
   });
 

@@ -7,7 +7,7 @@ import { SKIP_REASONS } from '@/domain/enums';
 import { useUpdateSpace } from '@/features/spaces/hooks/use-space';
 import { spaceKeys } from '@/features/spaces/space-keys';
 import { SKIP_ICONS } from '@/features/spaces/space-labels';
-import { fixtureLines, spaces } from '@/lib/database/record-tables';
+import { controls, fixtureLines, spaces } from '@/lib/database/record-tables';
 import { listCopySources } from '@/lib/database/repositories/copy-source-repository';
 import { useStoreQuery } from '@/lib/query/use-store-query';
 import { CopySourceList } from './copy-source-list';
@@ -16,7 +16,7 @@ import { CopySourceList } from './copy-source-list';
 export function EmptySpace({ space }: { space: Space }) {
   const { t } = useTranslation('spaces');
   const updateSpace = useUpdateSpace(space.id);
-  const query = useStoreQuery({ queryKey: spaceKeys.copySources(space.id), tables: [fixtureLines, spaces], read: reader => listCopySources(reader, space.auditId) });
+  const query = useStoreQuery({ queryKey: spaceKeys.copySources(space.id), tables: [controls, fixtureLines, spaces], read: reader => listCopySources(reader, space.auditId) });
   const sources = query.data?.filter(source => source.id !== space.id) ?? [];
 
   // The rows appear together, so that nothing moves under the auditor's finger.
