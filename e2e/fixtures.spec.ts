@@ -98,6 +98,17 @@ test.describe('in an empty space', () => {
   });
 });
 
+test('Change type opens with the selected style and size in view', async ({ page, account, device }) => {
+  await account.seed(async store => seedFixtureLine(store, (await seedAuditWithSpace(store)).space, { style: 'pendant', size: '3 ft 25 W' }));
+  await device.signIn();
+  await openSpace(page);
+
+  await clickButtons(page, /^T8 pendant/, 'Change type');
+
+  await expect(page.getByRole('radio', { name: 'Pendant' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('radio', { name: '3 ft 25 W' })).toBeInViewport({ ratio: 1 });
+});
+
 test.describe('in a space with a line', () => {
   test.beforeEach(async ({ page, account, device }) => {
     await account.seed(async store => seedFixtureLine(store, (await seedAuditWithSpace(store)).space));

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import type { OptionGroupProps } from './option';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 import { Chip } from './chip';
+import { OptionScrollView } from './option-scroll-view';
 
 type ChipRowProps = {
   label: string;
@@ -20,9 +21,7 @@ export function ChipRow({ label, isWrapping = false, isRadioGroup = false, class
   }
   return (
     <View role={role} aria-label={label} className={cn('-mx-4', className)}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2 px-4">
-        {children}
-      </ScrollView>
+      <OptionScrollView>{children}</OptionScrollView>
     </View>
   );
 }

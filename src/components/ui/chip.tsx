@@ -1,7 +1,9 @@
 import type { IconSource } from './icon';
+import { use } from 'react';
 import { Pressable } from 'react-native';
 import { tv } from 'tailwind-variants';
 import { Icon } from './icon';
+import { SelectedLayoutContext } from './selected-layout-context';
 import { Text } from './text';
 
 const chipStyles = tv({
@@ -26,8 +28,16 @@ type ChipProps = {
 
 export function Chip({ label, onPress, icon, isSelected, className, ...props }: ChipProps) {
   const { container, text } = chipStyles({ isSelected });
+  const onSelectedLayout = use(SelectedLayoutContext);
   return (
-    <Pressable role={isSelected === undefined ? 'button' : 'radio'} aria-checked={isSelected} onPress={() => onPress()} className={container({ className })} {...props}>
+    <Pressable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      onLayout={isSelected ? onSelectedLayout : undefined}
+      className={container({ className })}
+      {...props}
+    >
       {icon !== undefined && <Icon icon={icon} size={20} />}
       <Text numberOfLines={2} className={text()}>{label}</Text>
     </Pressable>
