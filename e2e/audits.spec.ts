@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import type { RecordStore } from '@/lib/database/record-store';
 import { readFile } from 'node:fs/promises';
 import { seedSampleAudits } from '@dev/seeding/sample-audits';
 import { seedAudit, seedAuditWithSpace, seedFloor, seedSpace } from '@dev/testing/seed-records';
@@ -12,6 +13,13 @@ const TABLET_PORTRAIT = { width: 744, height: 1133 };
 
 function getRow(page: Page, name: string): Locator {
   return page.getByRole('button').filter({ has: page.getByText(name, { exact: true }) });
+}
+
+async function seedLongFloor(store: RecordStore): Promise<void> {
+  const floor = await seedFloor(store, await seedAudit(store));
+  for (let roomNumber = 1; roomNumber <= 120; roomNumber += 1) {
+    await seedSpace(store, floor, { name: `Room ${roomNumber}` });
+  }
 }
 
 async function dragBy(locator: Locator, offset: { x: number; y: number }): Promise<void> {
@@ -59,13 +67,20 @@ test('a dragged floor keeps its new position on another device', async ({ page, 
     .toMatchObject([{ name: 'Ground' }, { name: 'Upper' }, { name: 'Roof' }]);
 });
 
+test('the reorder view of a long floor opens at the chosen space', async ({ page, account, device }) => {
+  await account.seed(seedLongFloor);
+  await device.signIn();
+  await getRow(page, 'Riverside Middle School').click();
+  await page.getByRole('searchbox', { name: 'Find a space' }).fill('Room 100');
+
+  await page.getByRole('button', { name: 'Options for Room 100' }).click();
+  await page.getByRole('button', { name: 'Reorder spaces' }).click();
+
+  await expect(page.getByRole('button', { name: 'Move Room 100 up' })).toBeInViewport();
+});
+
 test('the tree mounts only the rows in view and finds a space by name', async ({ page, account, device }) => {
-  await account.seed(async (store) => {
-    const floor = await seedFloor(store, await seedAudit(store));
-    for (let roomNumber = 1; roomNumber <= 120; roomNumber += 1) {
-      await seedSpace(store, floor, { name: `Room ${roomNumber}` });
-    }
-  });
+  await account.seed(seedLongFloor);
   await device.signIn();
   await getRow(page, 'Riverside Middle School').click();
   await expect(page.getByText('120 spaces')).toBeVisible();

@@ -13,7 +13,7 @@ import { useSiblingOrder } from './hooks/use-sibling-order';
 import { useTreeFloors } from './hooks/use-tree-queries';
 
 export function ReorderScreen({ navigation, route }: ScreenProps<'Reorder'>) {
-  const { auditId, floorId } = route.params;
+  const { auditId, floorId, selectedId } = route.params;
   const { t } = useTranslation(['audits', 'common']);
   const group: SiblingGroup = floorId === undefined ? { entity: 'floor', parentId: auditId } : { entity: 'space', parentId: floorId };
   const { siblingsQuery, moveRow } = useSiblingOrder(group);
@@ -30,7 +30,7 @@ export function ReorderScreen({ navigation, route }: ScreenProps<'Reorder'>) {
   return (
     <Screen width="form">
       <ScreenHeader title={t(`reorder.${group.entity}`)} subtitle={floor?.name ?? audit?.siteName} onBack={navigation.goBack} />
-      <QueryState query={siblingsQuery}>{siblings => <ReorderList siblings={siblings} onMove={moveRow} />}</QueryState>
+      <QueryState query={siblingsQuery}>{siblings => <ReorderList siblings={siblings} selectedId={selectedId} onMove={moveRow} />}</QueryState>
       <ScreenFooter>
         <Button label={t('common:done')} onPress={navigation.goBack} />
       </ScreenFooter>

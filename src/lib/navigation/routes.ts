@@ -19,8 +19,8 @@ export type StackParamList = {
   /** `spaceId` is the selection of the two-pane layout. */
   AuditDetail: { auditId: string; spaceId?: string };
   Space: { auditId: string; spaceId: string; section?: SpaceSection };
-  /** Reorders the spaces of `floorId`, or the audit's floors when it is absent. */
-  Reorder: { auditId: string; floorId?: string };
+  /** Reorders the spaces of `floorId`, or the audit's floors when it is absent. It opens at the row `selectedId`. */
+  Reorder: { auditId: string; floorId?: string; selectedId: string };
   AuditSummary: { auditId: string };
   FixtureDetail: { fixtureLineId: string };
   PhotoCapture: PhotoTarget;

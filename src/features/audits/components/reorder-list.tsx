@@ -1,20 +1,21 @@
 import type { RowMove } from '@/features/audits/hooks/use-sibling-order';
 import type { Sibling } from '@/lib/database/sibling-order';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
+import { cn } from 'tailwind-variants';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 
-type ReorderRowProps = { sibling: Sibling; isFirst: boolean; isLast: boolean; onMove: (move: RowMove) => void };
+type ReorderRowProps = { sibling: Sibling; isFirst: boolean; isLast: boolean; isSelected: boolean; onMove: (move: RowMove) => void };
 
-function ReorderRow({ sibling: { id, name }, isFirst, isLast, onMove }: ReorderRowProps) {
+function ReorderRow({ sibling: { id, name }, isFirst, isLast, isSelected, onMove }: ReorderRowProps) {
   const { t } = useTranslation('audits');
   return (
-    <Card className="flex-row items-center p-0 pr-1.5">
+    <Card className={cn('flex-row items-center p-0 pr-1.5', isSelected && 'bg-accent-soft')}>
       <Sortable.Handle>
         <View testID="drag-handle" className="size-14 items-center justify-center">
           <Icon icon="drag" size={26} color="muted-foreground" />
@@ -27,11 +28,21 @@ function ReorderRow({ sibling: { id, name }, isFirst, isLast, onMove }: ReorderR
   );
 }
 
-export function ReorderList({ siblings, onMove }: { siblings: Sibling[]; onMove: (move: RowMove) => void }) {
+type ReorderListProps = { siblings: Sibling[]; selectedId: string; onMove: (move: RowMove) => void };
+
+export function ReorderList({ siblings, selectedId, onMove }: ReorderListProps) {
   const { t } = useTranslation('audits');
   const scrollableRef = useAnimatedRef<Animated.ScrollView>();
+  const { height: windowHeight } = useWindowDimensions();
+
+  // The grid exposes no row offsets. Rows are of nearly equal height, so the index gives a close estimate.
+  function scrollToSelectedRow(_contentWidth: number, contentHeight: number) {
+    const rowOffset = contentHeight * siblings.findIndex(sibling => sibling.id === selectedId) / siblings.length;
+    scrollableRef.current?.scrollTo({ y: Math.max(0, rowOffset - windowHeight / 3), animated: false });
+  }
+
   return (
-    <Animated.ScrollView ref={scrollableRef} style={{ flex: 1 }}>
+    <Animated.ScrollView ref={scrollableRef} onContentSizeChange={scrollToSelectedRow} style={{ flex: 1 }}>
       <View className="gap-3 px-4 pb-3">
         <Text variant="caption" className="px-1">{t('reorder.hint')}</Text>
         <Sortable.Grid
@@ -44,7 +55,9 @@ export function ReorderList({ siblings, onMove }: { siblings: Sibling[]; onMove:
           enableActiveItemSnap={false}
           scrollableRef={scrollableRef}
           onDragEnd={({ key, fromIndex, toIndex }) => onMove({ id: key, offset: toIndex - fromIndex })}
-          renderItem={({ item, index }) => <ReorderRow sibling={item} isFirst={index === 0} isLast={index === siblings.length - 1} onMove={onMove} />}
+          renderItem={({ item, index }) => (
+            <ReorderRow sibling={item} isFirst={index === 0} isLast={index === siblings.length - 1} isSelected={item.id === selectedId} onMove={onMove} />
+          )}
         />
       </View>
     </Animated.ScrollView>

@@ -21,7 +21,7 @@ export function useMoveItems(auditId: string) {
         {
           label: t(`reorder.${group.entity}`),
           icon: 'swap-vertical',
-          onPress: () => navigation.navigate('Reorder', { auditId, floorId: group.entity === 'space' ? group.parentId : undefined }),
+          onPress: () => navigation.navigate('Reorder', { auditId, floorId: group.entity === 'space' ? group.parentId : undefined, selectedId: id }),
         },
       ];
 }
