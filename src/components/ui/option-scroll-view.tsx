@@ -26,6 +26,7 @@ export function OptionScrollView({ children }: { children: ReactNode }) {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      className="grow-0"
       contentContainerClassName="gap-2 px-4"
       scrollEventThrottle={16}
       onScroll={(event) => {

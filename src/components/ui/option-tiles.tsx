@@ -2,8 +2,9 @@ import type { IconSource } from './icon';
 import type { OptionGroupProps } from './option';
 import { use } from 'react';
 import { Pressable } from 'react-native';
-import { tv } from 'tailwind-variants';
+import { cn, tv } from 'tailwind-variants';
 import { ChipRow } from './chip-row';
+import { MAX_COMPACT_FONT_SCALE } from './fonts';
 import { Icon } from './icon';
 import { SelectedLayoutContext } from './selected-layout-context';
 import { Text } from './text';
@@ -24,7 +25,7 @@ function OptionTile({ label, icon, layout, isSelected, onPress }: OptionTileProp
   return (
     <Pressable role="radio" aria-checked={isSelected} onPress={onPress} onLayout={isSelected ? onSelectedLayout : undefined} className={tileStyles({ layout, isSelected })}>
       {icon !== undefined && <Icon icon={icon} size={28} />}
-      <Text className={isSelected ? 'text-center font-semibold text-[12px] leading-[16px]' : 'text-center font-medium text-[12px] leading-[16px]'}>{label}</Text>
+      <Text maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className={cn('text-center text-[12px] leading-[16px]', isSelected ? 'font-semibold' : 'font-medium')}>{label}</Text>
     </Pressable>
   );
 }
