@@ -2,6 +2,7 @@ import type { Space } from '@/domain/records';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useColumnCount } from '@/components/layout/use-column-count';
+import { useIsShortWindow } from '@/components/layout/use-is-short-window';
 import { Card } from '@/components/ui/card';
 import { CollapsibleHeader } from '@/components/ui/collapsible';
 import { MAX_COMPACT_FONT_SCALE } from '@/components/ui/fonts';
@@ -18,6 +19,7 @@ type SpaceDetailsSummaryProps = { space: Space; onExpand: (focusedField?: Detail
 export function SpaceDetailsSummary({ space, onExpand }: SpaceDetailsSummaryProps) {
   const { t } = useTranslation(['spaces', 'common']);
   const { columnCount, onLayout } = useColumnCount(MIN_CELL_WIDTH);
+  const isShortWindow = useIsShortWindow();
   const { areaValue, ceilingHeight, colorTempK, voltage, annualHours, lightLevel } = space;
   const cells: { field: DetailField; label: string; value: string | false }[] = [
     { field: 'area', label: t('details.area'), value: areaValue !== null && formatMeasurement(areaValue, space.areaUnit) },
@@ -28,9 +30,15 @@ export function SpaceDetailsSummary({ space, onExpand }: SpaceDetailsSummaryProp
     { field: 'lightLevel', label: t('details.lightLevelShort'), value: lightLevel !== null && formatMeasurement(lightLevel, space.lightUnit) },
   ];
 
+  const header = <CollapsibleHeader variant="section" title={t('details.title')} isExpanded={false} onToggle={() => onExpand()} />;
+
+  // On a phone in landscape the values would push every fixture card out of view.
+  if (isShortWindow) {
+    return <Card onLayout={onLayout} className="py-0">{header}</Card>;
+  }
   return (
     <Card onLayout={onLayout} className="pt-0.5 pb-1">
-      <CollapsibleHeader variant="section" title={t('details.title')} isExpanded={false} onToggle={() => onExpand()} />
+      {header}
       <View className="flex-row flex-wrap">
         {cells.map(({ field, label, value }) => (
           <Pressable

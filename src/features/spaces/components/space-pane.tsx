@@ -78,7 +78,7 @@ function SpaceContent({ space, floorName, initialSection = 'fixtures', onBack, o
             <>
               <SpaceDetailsForm space={space} focusedField={openDetails.focusedField} onCollapse={closeDetails} />
               <ScreenFooter className="flex-row">
-                <Button icon="check" label={t('done')} onPress={closeDetails} className="flex-1" />
+                <Button icon="check" label={t('done')} onPress={closeDetails} className="flex-1 px-2" />
                 {nextSpaceButton}
               </ScreenFooter>
             </>
