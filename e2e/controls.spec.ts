@@ -21,6 +21,6 @@ test('acceptance check 11: a proposed occupancy sensor is listed under Proposed 
   await page.getByRole('textbox', { name: 'Quantity' }).fill('4');
   await clickButtons(page, 'Add');
 
-  await expect(page.getByRole('group', { name: 'Proposed' }).getByRole('button', { name: 'Edit Occupancy sensor' })).toHaveText('4');
+  await expect(page.getByRole('button', { name: 'Edit Occupancy sensor, Proposed' })).toHaveText('4');
   await expect(totals).toBeVisible();
 });

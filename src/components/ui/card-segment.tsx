@@ -5,9 +5,9 @@ import { cn } from 'tailwind-variants';
 import { Divider } from './card';
 
 /** One row of a `RowCard` that is too long to mount whole, for a virtualized list. */
-export function CardSegment({ isFirst, isLast, children }: CardEdges & { children: ReactNode }) {
+export function CardSegment({ isFirst, isLast, className, children }: CardEdges & { className?: string; children: ReactNode }) {
   return (
-    <View className={cn('mx-4 overflow-hidden bg-surface', isFirst && 'rounded-t-card', isLast && 'mb-3 rounded-b-card')}>
+    <View className={cn('mx-4 overflow-hidden bg-surface', isFirst && 'rounded-t-card', isLast && 'mb-3 rounded-b-card', className)}>
       {!isFirst && <Divider />}
       {children}
     </View>

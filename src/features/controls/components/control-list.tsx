@@ -1,36 +1,46 @@
 import type { ReactElement } from 'react';
-import type { ControlKind } from '@/domain/enums';
-import type { Control, Space } from '@/domain/records';
+import type { Space } from '@/domain/records';
+import type { ControlCardCell, ControlCell } from '@/features/controls/control-list-rows';
+import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useColumnCount } from '@/components/layout/use-column-count';
 import { AddRow } from '@/components/ui/add-row';
-import { RowCard } from '@/components/ui/card';
+import { CardSegment } from '@/components/ui/card-segment';
 import { QueryState } from '@/components/ui/query-state';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Text } from '@/components/ui/text';
 import { useSheet } from '@/components/ui/use-sheet';
-import { hasExistingSwitch } from '@/domain/controls';
-import { CONTROL_KINDS } from '@/domain/enums';
 import { getControlKindLabel } from '@/features/controls/control-labels';
+import { createControlListRows } from '@/features/controls/control-list-rows';
 import { useControls } from '@/features/controls/hooks/use-controls';
 import { AddControlSheet } from './add-control-sheet';
 import { AddSwitchRow } from './add-switch-row';
 import { ControlRow } from './control-row';
 
-type ControlSectionProps = { spaceId: string; kind: ControlKind; controls: Control[]; isColumn: boolean };
-
-function ControlSection({ spaceId, kind, controls, isColumn }: ControlSectionProps) {
+function CardCellContent({ spaceId, cell }: { spaceId: string; cell: ControlCardCell }) {
   const { t } = useTranslation('controls');
   const { openSheet } = useSheet();
+  switch (cell.type) {
+    case 'control':
+      return <ControlRow control={cell.control} />;
+    case 'addSwitch':
+      return <AddSwitchRow spaceId={spaceId} />;
+    case 'add':
+      return <AddRow label={t(`add.${cell.kind}`)} onPress={() => openSheet(<AddControlSheet spaceId={spaceId} kind={cell.kind} />)} />;
+  }
+}
+
+/** A segment grows to the height of its neighbor in the other column, so that its card has no gap. */
+function ListCell({ spaceId, cell }: { spaceId: string; cell: ControlCell | undefined }) {
   return (
-    <View role="group" aria-label={getControlKindLabel(kind)} className={isColumn ? 'flex-1 gap-2 pt-1' : 'gap-2 pt-1'}>
-      <SectionLabel label={getControlKindLabel(kind)} className="px-1" />
-      <RowCard>
-        {controls.filter(control => control.kind === kind).map(control => <ControlRow key={control.id} control={control} />)}
-        {kind === 'existing' && !hasExistingSwitch(controls) && <AddSwitchRow spaceId={spaceId} />}
-        <AddRow label={t(`add.${kind}`)} onPress={() => openSheet(<AddControlSheet spaceId={spaceId} kind={kind} />)} />
-      </RowCard>
+    <View className="flex-1">
+      {cell?.type === 'label' && <SectionLabel label={getControlKindLabel(cell.kind)} className="px-1 pt-1 pb-2" />}
+      {cell !== undefined && cell.type !== 'label' && (
+        <CardSegment isFirst={cell.isFirst} isLast={cell.isLast} className={cell.isLast ? 'mx-0' : 'mx-0 grow'}>
+          <CardCellContent spaceId={spaceId} cell={cell} />
+        </CardSegment>
+      )}
     </View>
   );
 }
@@ -39,20 +49,20 @@ export function ControlList({ space, header }: { space: Space; header: ReactElem
   const { t } = useTranslation('controls');
   const controlsQuery = useControls(space.id);
   const { columnCount, onLayout } = useColumnCount();
-  const hasColumns = columnCount > 1;
   return (
-    <ScrollView onLayout={onLayout} className="flex-1" contentContainerClassName="gap-3 px-4 pb-6">
-      {header}
-      <QueryState query={controlsQuery}>
-        {controls => (
-          <>
-            <View className={hasColumns ? 'flex-row gap-3' : 'gap-3'}>
-              {CONTROL_KINDS.map(kind => <ControlSection key={kind} spaceId={space.id} kind={kind} controls={controls} isColumn={hasColumns} />)}
-            </View>
-            <Text variant="caption" className="text-center">{t('totalsNote')}</Text>
-          </>
+    <View onLayout={onLayout} className="flex-1">
+      <FlashList
+        data={controlsQuery.isSuccess ? createControlListRows(controlsQuery.data, columnCount > 1) : []}
+        renderItem={({ item: [firstCell, ...otherCells] }) => (
+          <View className="flex-row gap-3 px-4">
+            <ListCell spaceId={space.id} cell={firstCell} />
+            {otherCells.length > 0 && <ListCell spaceId={space.id} cell={otherCells[0]} />}
+          </View>
         )}
-      </QueryState>
-    </ScrollView>
+        ListHeaderComponent={<View className="px-4 pb-3">{header}</View>}
+        ListFooterComponent={<QueryState query={controlsQuery}>{() => <Text variant="caption" className="px-4 pb-6 text-center">{t('totalsNote')}</Text>}</QueryState>}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </View>
   );
 }
