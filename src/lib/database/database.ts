@@ -22,6 +22,9 @@ export type Database = {
   close: () => Promise<void>;
 };
 
+// The totals of a large audit read more index pages than the default of 2,000 KiB holds, after every write.
+const PAGE_CACHE_KIB = 16_000;
+
 const WRITTEN_TABLE_PATTERN = /^\s*(?:insert into|update|delete from) "(\w+)"/i;
 
 // The auditor's writes and the screens' reads go ahead of queued sync transactions.
@@ -41,6 +44,7 @@ function createQueryBuilder(executeSql: SqlConnection['executeSql']): SqliteRemo
  */
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   await connection.executeSql('PRAGMA journal_mode = WAL', []);
+  await connection.executeSql(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`, []);
   await applyMigrations(connection, MIGRATIONS);
 
   const mutex = new Mutex();
