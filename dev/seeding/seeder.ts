@@ -9,7 +9,7 @@ import { createFakeNetworkMonitor } from '@dev/fakes/fake-network-monitor';
 import { DEMO_FIREBASE_OPTIONS } from '@dev/service-addresses';
 import { createTestStore } from '@dev/testing/test-store';
 import { retry } from 'es-toolkit';
-import { deleteApp, setLogLevel } from 'firebase/app';
+import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 import { outboxItems } from '@/lib/database/sync-tables';
 import { createFirebaseClients } from '@/lib/firebase/firebase-clients';
@@ -17,9 +17,6 @@ import { createFirestoreRemoteStore } from '@/lib/firebase/firestore-remote-stor
 import { createHttpPhotoStore, fetchText } from '@/lib/photos/http-photo-store';
 import { createSyncEngine } from '@/lib/sync/sync-engine';
 import { uploadSamplePhotos } from './sample-photos';
-
-// The SDK prints the whole body of each failed request, even one that the engine then retries.
-setLogLevel('silent');
 
 const uploadFile: FileUploader = async (url, filePath, options) =>
   fetchText(url, { ...options, method: 'PUT', body: new Uint8Array(await readFile(filePath)) });

@@ -2,7 +2,7 @@ import type { FirebaseOptions } from 'firebase/app';
 import type { Auth, Persistence } from 'firebase/auth';
 import type { Firestore as RealtimeFirestore } from 'firebase/firestore';
 import type { Firestore } from 'firebase/firestore/lite';
-import { initializeApp } from 'firebase/app';
+import { initializeApp, setLogLevel } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
 import { getFirestore as getRealtimeFirestore } from 'firebase/firestore';
 import { getFirestore } from 'firebase/firestore/lite';
@@ -16,6 +16,8 @@ export type FirebaseClients = {
 };
 
 export function createFirebaseClients(options: FirebaseOptions, persistence: Persistence, appName?: string): FirebaseClients {
+  // At the default level the lite SDK writes each failed request, with its audit data, to the device's log.
+  setLogLevel('error');
   const app = initializeApp(options, appName);
   return {
     auth: initializeAuth(app, { persistence }),

@@ -9,7 +9,7 @@ import { createRecordActions } from '@dev/testing/test-device';
 import { createTestStore } from '@dev/testing/test-store';
 import { deleteApp, getApps } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
-import { connectFirestoreEmulator, setLogLevel } from 'firebase/firestore/lite';
+import { connectFirestoreEmulator } from 'firebase/firestore/lite';
 import { createSyncEngine } from '@/lib/sync/sync-engine';
 import { createFirebaseClients } from './firebase-clients';
 import { createFirestoreRemoteStore } from './firestore-remote-store';
@@ -30,8 +30,6 @@ async function syncAgainstReply(status: number, body: string) {
   return createRecordActions(store).listOutboxItems();
 }
 
-beforeAll(() => setLogLevel('silent'));
-
 afterEach(async () => {
   await Promise.all(getApps().map(deleteApp));
   await once(server.close(), 'close');
@@ -45,4 +43,12 @@ it('treats an exhausted quota as a server error', async () => {
   const body = JSON.stringify([{ error: { code: 429, message: 'Quota exceeded.', status: 'RESOURCE_EXHAUSTED' } }]);
 
   expect(await syncAgainstReply(429, body)).toMatchObject([{ attempts: 1, lastError: 'server_error' }]);
+});
+
+it('keeps the body of a failed request out of the log', async () => {
+  const consoleWarn = jest.spyOn(console, 'warn');
+
+  await syncAgainstReply(500, '{}');
+
+  expect(consoleWarn).not.toHaveBeenCalled();
 });
