@@ -51,6 +51,8 @@ export function ReorderList({ siblings, selectedId, onMove }: ReorderListProps) 
           customHandle
           overDrag="vertical"
           dragActivationDelay={0}
+          // Activation takes a frame, and by default a finger that moves 5 points meanwhile cancels the drag.
+          dragActivationFailOffset={windowHeight}
           activeItemScale={1.02}
           enableActiveItemSnap={false}
           scrollableRef={scrollableRef}
