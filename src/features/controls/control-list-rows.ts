@@ -10,7 +10,7 @@ export type ControlCardCell = { type: 'control'; control: Control } | { type: 'a
 export type ControlCell = { type: 'label'; kind: ControlKind } | (ControlCardCell & CardEdges);
 
 /** One cell for each column. A cell is undefined below the end of the shorter column. */
-export type ControlListRow = (ControlCell | undefined)[];
+type ControlListRow = (ControlCell | undefined)[];
 
 function createKindCells(kind: ControlKind, controls: Control[]): ControlCell[] {
   const cardCells: ControlCardCell[] = controls.filter(control => control.kind === kind).map(control => ({ type: 'control', control }));
