@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 import { NUMBER_RANGES } from '@/domain/limits';
+import { addToQuantity } from '@/domain/quantity';
 import { formatNumberInput } from '@/lib/i18n/format-number';
 import { parseNumberInput } from '@/lib/i18n/number-input';
 import { Button } from './button';
@@ -33,12 +34,12 @@ export function QuantityField({ value, onChangeText, summary, className, ...prop
     latestTextRef.current = value;
   }, [value]);
 
-  function addToQuantity(increment: number) {
+  function applyIncrement(increment: number) {
     const input = parseNumberInput(latestTextRef.current, { ...NUMBER_RANGES.quantity, min: 0 });
     if (input.status === 'invalid') {
       return;
     }
-    const quantity = Math.min((input.value ?? 0) + increment, NUMBER_RANGES.quantity.max);
+    const quantity = addToQuantity(input.value ?? 0, increment);
     latestTextRef.current = formatNumberInput(quantity);
     confirmCountChange(quantity);
     onChangeText(latestTextRef.current);
@@ -60,7 +61,7 @@ export function QuantityField({ value, onChangeText, summary, className, ...prop
           {...props}
         />
         {INCREMENTS.map(increment => (
-          <Button key={increment} label={`+${increment}`} variant="secondary" onPress={() => addToQuantity(increment)} className="min-h-13 min-w-[17.5%] rounded-field px-1" />
+          <Button key={increment} label={`+${increment}`} variant="secondary" onPress={() => applyIncrement(increment)} className="min-h-13 min-w-[17.5%] rounded-field px-1" />
         ))}
       </View>
     </View>
