@@ -20,7 +20,7 @@ export type SpaceDetail = { space: Space; floorName: string };
 type SpaceTotals = Record<'fixtureCount' | 'connectedWatts' | 'lineCount' | 'controlCount' | 'photoCount', number>;
 export type SpaceChanges = Omit<RecordChanges<'space'>, 'annualHours'>;
 type NewSpace = Pick<Space, 'floorId' | 'name' | 'areaUnit' | 'heightUnit' | 'lightUnit' | 'voltage'> & Schedule;
-export type SpacePosition = Pick<Space, 'id' | 'floorId' | 'sortOrder'>;
+export type SpaceSortKey = Pick<Space, 'id' | 'floorId' | 'sortOrder'>;
 
 /** Returns null if the space is deleted. */
 export async function findSpaceDetail(reader: Reader, id: string): Promise<SpaceDetail | null> {
@@ -62,12 +62,12 @@ async function findFirstOnFloor(reader: Reader, floorId: string, where: SQL, ord
   return space ?? null;
 }
 
-export function findFollowingSpace(reader: Reader, { id, floorId, sortOrder }: SpacePosition): Promise<Space | null> {
+export function findFollowingSpace(reader: Reader, { id, floorId, sortOrder }: SpaceSortKey): Promise<Space | null> {
   return findFirstOnFloor(reader, floorId, sql`(${spaces.sortOrder}, ${spaces.id}) > (${sortOrder}, ${id})`, asc);
 }
 
 /** For each measurement, the nearest earlier space on the floor that has it. */
-export async function findMeasurementSources(reader: Reader, { id, floorId, sortOrder }: SpacePosition) {
+export async function findMeasurementSources(reader: Reader, { id, floorId, sortOrder }: SpaceSortKey) {
   const isEarlier = sql`(${spaces.sortOrder}, ${spaces.id}) < (${sortOrder}, ${id})`;
   return {
     ceilingSource: await findFirstOnFloor(reader, floorId, sql`${isEarlier} and ${isNotNull(spaces.ceilingHeight)}`, desc),
